@@ -1,0 +1,31 @@
+const shared = { moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' }, modulePathIgnorePatterns: ['<rootDir>/dist'] };
+
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')}))`],
+  setupFilesAfterEnv: ['<rootDir>/test/phone-setup.js'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...shared, displayName: 'unit', testEnvironment: 'node', testMatch: ['<rootDir>/**/*.test.ts'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};
