@@ -1,0 +1,102 @@
+import Fraction from 'fraction.js';
+
+import { parseNumber } from './parse-number';
+import { accept, MAX_TYPED_LENGTH, refuse, splitSign, type Reading, type Separators } from './reading';
+import { fractionOf, MILLIMETRES_IN, sizeOf, type LengthUnit, type Size } from './size';
+
+const UNIT_NAMES: Record<LengthUnit, RegExp> = {
+  mm: /^(mm|mil+[ií]m[eè]t(er|re|ro)s?)$/,
+  cm: /^(cm|[cz]ent[ií]m[eè]t(er|re|ro)s?)$/,
+  m: /^(m|m[eè]t(er|re|ro)s?)$/,
+  in: /^("|in|ins|inch|inches|zoll|po|pouces?|pulg|pulgadas?|pol|polegadas?)$/,
+  ft: /^('|ft|foot|feet|fuß|fuss|pi|pieds?|pies?|pés?)$/,
+};
+
+const TERM = /([\d.,/ -]+)(?:(["']|[a-zà-ÿß]+)\.?(?!\d)|(["']|[a-zà-ÿß]+)|$)/y;
+const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
+
+export function unitNamed(name: string): LengthUnit | null {
+  const units = Object.keys(UNIT_NAMES) as LengthUnit[];
+  return units.find((unit) => UNIT_NAMES[unit].test(name.toLowerCase())) ?? null;
+}
+
+const isImperial = (unit: LengthUnit): boolean => unit === 'in' || unit === 'ft';
+
+function plainSpelling(text: string): string {
+  return (
+    text
+      // The space keeps 1⅜ from becoming 13/8.
+      .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?=[/⁄])/g, ' $&')
+      .replace(/[´`‘’]/g, "'")
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[⁄∕]/g, '/')
+      .replace(/′/g, "'")
+      .replace(/[“”„]|''/g, '"')
+      .replace(/[−–‑‐]/g, '-')
+      .replace(/\s+/g, ' ')
+      .replace(/^ ?[≈~]/, '')
+      .trim()
+  );
+}
+
+function parseAmount(text: string, unit: LengthUnit, region: Separators | null): Reading<Fraction> {
+  const [, whole = '0', numerator, denominator] = FRACTION.exec(text) ?? [];
+  if (numerator) {
+    if (BigInt(denominator) === BigInt(0)) return refuse('zeroDenominator');
+    return accept(new Fraction(`${numerator}/${denominator}`).add(whole));
+  }
+  // In inches "3 116" is a slipped fraction far more often than a thousand.
+  if (text.includes('-') || (isImperial(unit) && text.includes(' '))) return refuse('unreadable');
+  const number = parseNumber(text, region);
+  return number.ok ? accept(fractionOf(number.value), number.settled) : number;
+}
+
+type Term = { amount: string; unitName: string | undefined };
+
+function splitTerms(text: string): Term[] | null {
+  const terms: Term[] = [];
+  for (TERM.lastIndex = 0; TERM.lastIndex < text.length;) {
+    const match = TERM.exec(text);
+    if (!match) return null;
+    const amount = terms.length ? match[1].replace(/^[ -]+/, '') : match[1];
+    terms.push({ amount: amount.trim(), unitName: match[2] ?? match[3] });
+  }
+  return terms.length ? terms : null;
+}
+
+function unitOf(term: Term, previous: LengthUnit | null, assumed: LengthUnit | null): Reading<LengthUnit> {
+  if (!term.unitName) {
+    if (previous) return previous === 'ft' ? accept('in') : refuse('needsUnit');
+    if (!assumed) return refuse('needsUnit');
+    // 8/4 on a metric screen is two inches or two millimetres.
+    return !isImperial(assumed) && term.amount.includes('/') ? refuse('fractionNeedsUnit') : accept(assumed);
+  }
+  const unit = unitNamed(term.unitName);
+  if (!unit) return refuse('unreadable');
+  const descends =
+    !previous || (isImperial(previous) === isImperial(unit) && MILLIMETRES_IN[unit].lt(MILLIMETRES_IN[previous]));
+  return descends ? accept(unit) : refuse('unreadable');
+}
+
+/** The app's one size parser. A typed unit wins over `assumed`; the caller judges the sign. */
+export function parseSize(text: string, assumed: LengthUnit | null, region: Separators | null): Reading<Size> {
+  if (text.length > MAX_TYPED_LENGTH) return refuse('tooLong');
+  const { negative, rest } = splitSign(plainSpelling(text));
+  const terms = splitTerms(rest);
+  if (!terms) return refuse('unreadable');
+
+  let total = new Fraction(0);
+  let settled = false;
+  let previous: LengthUnit | null = null;
+  for (const term of terms) {
+    const unit = unitOf(term, previous, assumed);
+    if (!unit.ok) return unit;
+    const amount = parseAmount(term.amount, unit.value, region);
+    if (!amount.ok) return amount;
+    total = total.add(sizeOf(amount.value, unit.value));
+    settled ||= amount.settled;
+    previous = unit.value;
+  }
+  return accept(negative ? total.neg() : total, settled);
+}
