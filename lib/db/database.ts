@@ -1,0 +1,68 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { Instant } from '@/lib/domain/calendar';
+import type { SqlDriver } from '@/lib/domain/ports';
+
+import { readDeviceValue, writeDeviceValue } from './device-values';
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+import { createWriter, type Writer } from './writer';
+
+export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
+
+export type Device = { id: string; now(): Instant; newId(): string };
+
+export type Database = {
+  device: Device;
+  /** `tablesRead` is filled with the tables that the job read. */
+  read<T>(job: (q: Reader) => PromiseLike<T>, tablesRead?: Set<string>): Promise<T>;
+  /** One transaction. Inside it use `tx.q`: a nested `read` or `write` would wait for ever. */
+  write<T>(job: (tx: Writer) => PromiseLike<T>): Promise<T>;
+  /** Calls back after each commit with the tables that it wrote. */
+  subscribe(listener: (tables: Set<string>) => void): () => void;
+};
+
+const READS = /\b(?:from|join) "(\w+)"/gi;
+const WRITES = /^\s*(?:insert(?: or \w+)? into|update|delete from) "(\w+)"/gi;
+
+/** Migrates the database and puts all work on it behind one queue, since SQLite has one transaction a connection. */
+export async function openDatabase(driver: SqlDriver, host: Omit<Device, 'id'>): Promise<Database> {
+  await migrate(driver);
+  await driver.exec('PRAGMA foreign_keys = ON');
+
+  const connect = (pattern: RegExp, tables?: Set<string>): SqliteRemoteDatabase =>
+    drizzle(async (sql, values, method) => {
+      for (const [, table] of sql.matchAll(pattern)) tables?.add(table);
+      const rows = await driver.query(sql, values);
+      return { rows: method === 'get' ? rows[0] : rows };
+    });
+
+  const raw = connect(READS);
+  const knownId = await readDeviceValue<string>(raw, 'deviceId');
+  const device = { ...host, id: knownId ?? host.newId() };
+  if (!knownId) await writeDeviceValue({ raw }, 'deviceId', device.id);
+
+  const listeners = new Set<(tables: Set<string>) => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+  function enqueue<T>(job: () => PromiseLike<T>): Promise<T> {
+    const result = queue.then(job);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    device,
+    read: (job, tablesRead) => enqueue(() => job(connect(READS, tablesRead))),
+    write: (job) =>
+      enqueue(async () => {
+        const written = new Set<string>();
+        const result = await inTransaction(driver, () => job(createWriter(connect(WRITES, written), device)));
+        listeners.forEach((listener) => listener(written));
+        return result;
+      }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import { text } from 'drizzle-orm/sqlite-core';
+
+export const stamped = { id: text().primaryKey(), stamp: text().notNull() };
+
+export const BOOLEAN = { mode: 'boolean' } as const;
+/** For children that belong to one record and merge with it, such as a document's lines. */
+export const JSON_TEXT = { mode: 'json' } as const;
+
+export const CASCADE = { onDelete: 'cascade' } as const;
+export const SET_NULL = { onDelete: 'set null' } as const;

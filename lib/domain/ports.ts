@@ -1,0 +1,19 @@
+export type SqlValue = string | number | null;
+
+export type SqlDriver = {
+  /** Runs statements that take no values and give no rows. */
+  exec(sql: string): Promise<void>;
+  /** Runs one statement, and gives each row as an array. */
+  query(sql: string, values: SqlValue[]): Promise<unknown[][]>;
+};
+
+/** Photos, memos and the logo, by relative name: iOS moves the app's folder on update. */
+export type FileStore = {
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  /** Does nothing when the file is already gone. */
+  remove(name: string): Promise<void>;
+  list(): Promise<{ name: string; size: number }[]>;
+};
+
+export type PickedFile = { name: string; size: number; read(): Promise<Uint8Array> };

@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+
+export const id = z.string().check(z.minLength(1));
+export const text = z.string();
+export const flag = z.boolean();
+export const count = z.int().check(z.nonnegative());
+export const instant = z.int();
+export const date = z.iso.date();
+export const minor = z.int();
+export const decimal = z.string().check(z.regex(/^-?\d+(\.\d+)?$/));
+export const size = z.string().check(z.regex(/^-?\d+(\/[1-9]\d*)?$/));
+export const currency = z.string().check(z.regex(/^[A-Z]{3}$/));
+export const units = z.enum(['metric', 'imperial']);
+/** A name inside the app's media folder, never a path. */
+export const fileName = z.string().check(z.regex(/^[\w-]+\.\w+$/));
+
+export const stamped = { id, stamp: z.string().check(z.regex(/^\d{15}\.[\w.-]+$/)) };
+
+/** A record before the write path has given it an id and a stamp. */
+export type Unsaved<T> = Omit<T, 'id' | 'stamp'>;

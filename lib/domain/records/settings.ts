@@ -1,0 +1,40 @@
+import * as z from 'zod/mini';
+
+import { seller, tax } from './billing';
+import * as f from './fields';
+
+export const businessProfile = z.extend(seller, {
+  taxes: z.array(tax),
+  terms: f.text,
+  dueDays: f.count,
+  quoteValidDays: f.count,
+});
+
+/** `next` keeps its leading zeros: "0318". */
+const numbering = z.object({ prefix: f.text, next: z.string().check(z.regex(/^\d+$/)) });
+
+/** Each key is a record of its own, so two phones can change different settings. */
+export const settingValues = z.object({
+  language: z.enum(['en', 'es', 'fr', 'de', 'pt']),
+  currency: f.currency,
+  units: f.units,
+  precision: z.literal([8, 16, 32, 64]),
+  inchStyle: z.enum(['inches', 'feetAndInches']),
+  /** null is the usual blade of the units in use. */
+  kerf: z.nullable(f.size),
+  trim: f.size,
+  wastePct: f.decimal,
+  hourlyRate: z.nullable(f.decimal),
+  paper: z.enum(['letter', 'a4']),
+  haptics: f.flag,
+  favouriteTools: z.array(f.text),
+  profile: businessProfile,
+  invoiceNumbering: numbering,
+  quoteNumbering: numbering,
+});
+
+export type Settings = z.infer<typeof settingValues>;
+export type BusinessProfile = z.infer<typeof businessProfile>;
+export type Language = Settings['language'];
+export type Paper = Settings['paper'];
+export type ThemeChoice = 'light' | 'dark' | 'system';
