@@ -1,0 +1,60 @@
+import type { Job, Layout, Placement, Plan, Unplaced } from '../job';
+import { unplacedReasons } from '../usable-size';
+import type { Block } from './block';
+import type { Problem } from './problem';
+import type { Sheet } from './sheet';
+
+/** Lays the search's sheets out in exact sizes, hands their places to the job's rows, and groups equal sheets. */
+export function exactPlan(job: Job, problem: Problem, sheets: Sheet[], provenBest: boolean): Plan {
+  const { kinds, stocks, isLumber, scale } = problem;
+  const { store } = scale;
+  const kerf = scale.steps(job.kerf);
+  const trim = scale.steps(job.trim);
+  const left = job.parts.map(({ qty }) => qty);
+  const nextRow = kinds.map(() => 0);
+  let placements: Placement[] = [];
+  let key = '';
+  // The far corner of the block that was laid last.
+  let endX = 0n;
+  let endY = 0n;
+
+  function lay({ kind, rotated, isStack, children }: Block, x: bigint, y: bigint): void {
+    if (kind >= 0) {
+      const { rows, exact } = kinds[kind];
+      const part = rows[nextRow[kind]];
+      if (--left[part] === 0) nextRow[kind]++;
+      const length = rotated ? exact.width : exact.length;
+      const width = isLumber ? 0n : rotated ? exact.length : exact.width;
+      const placement = { part, rotated, x: store(x), y: store(y), length: store(length), width: store(width) };
+      placements.push(placement);
+      key += ` ${part} ${rotated} ${placement.x} ${placement.y}`;
+      endX = x + length;
+      endY = y + width;
+      return;
+    }
+    let farX = x;
+    let farY = y;
+    for (let i = 0; i < children.length; i++) {
+      lay(children[i], i === 0 || isStack ? x : farX + kerf, i > 0 && isStack ? farY + kerf : y);
+      if (endX > farX) farX = endX;
+      if (endY > farY) farY = endY;
+    }
+    endX = farX;
+    endY = farY;
+  }
+
+  const layouts = new Map<string, Layout>();
+  for (const { stock, root } of sheets) {
+    placements = [];
+    key = `${stock}`;
+    lay(root, trim, isLumber ? 0n : trim);
+    const same = layouts.get(key);
+    if (same) same.count++;
+    else layouts.set(key, { stock: stocks[stock].row, count: 1, placements });
+  }
+
+  const reasonFor = unplacedReasons(job);
+  const unplaced: Unplaced[] = [];
+  left.forEach((qty, part) => qty > 0 && unplaced.push({ part, qty, reason: reasonFor(job.parts[part]) }));
+  return { layouts: [...layouts.values()], unplaced, provenBest };
+}

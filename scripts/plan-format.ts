@@ -1,0 +1,45 @@
+// The benchmark's JSON lines, in millimetres, to and from the app's jobs and plans.
+import { z } from 'zod';
+
+import type { Job, Plan } from '@/lib/domain/cutting/job';
+import { fractionOf, loadSize, millimetres } from '@/lib/domain/numbers/size';
+
+const exact = (amount: number): Job['kerf'] => fractionOf(String(amount));
+const allowance = z.number().nonnegative().default(0).transform(exact);
+const side = z.number().positive().transform(exact);
+const count = z.int().nonnegative();
+const orNull = <T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> => schema.nullable().default(null);
+
+const jobLine = z.object({
+  id: z.union([z.string(), z.number()]),
+  kerf: allowance,
+  trim: allowance,
+  stock: z.array(z.object({ length: side, width: orNull(side), qty: orNull(count), price: orNull(z.number().min(0)) })),
+  parts: z.array(z.object({ length: side, width: orNull(side), qty: count, rotate: z.boolean().default(false) })),
+});
+
+export function readJob(line: string): { id: string | number; job: Job } {
+  const parsed = jobLine.safeParse(JSON.parse(line));
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+  const { id, kerf, trim, stock, parts } = parsed.data;
+  const job: Job = {
+    kerf,
+    trim,
+    stock: stock.map((row) => ({ ...row, onHand: row.price === 0 })),
+    parts: parts.map(({ rotate, ...row }) => ({ ...row, mayRotate: rotate })),
+    simpleCutsOnly: false,
+    keepFrom: { length: millimetres(300), width: millimetres(100) },
+  };
+  return { id, job };
+}
+
+export function usedStock({ layouts }: Plan, job: Job): object[] {
+  return layouts.flatMap(({ stock, count: copies, placements }) => {
+    const parts = placements.map(({ part, x, y, rotated }) => ({
+      part,
+      x: loadSize(x).valueOf(),
+      ...(job.stock[stock].width && { y: loadSize(y).valueOf(), rotated }),
+    }));
+    return Array.from({ length: copies }, () => ({ stock, parts }));
+  });
+}
