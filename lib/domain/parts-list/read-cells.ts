@@ -1,0 +1,40 @@
+import { parseNumber } from '@/lib/domain/numbers/parse-number';
+import { parseSize } from '@/lib/domain/numbers/parse-size';
+import type { ReadingFault, Separators } from '@/lib/domain/numbers/reading';
+import { sizeOf, type LengthUnit, type Size } from '@/lib/domain/numbers/size';
+
+import type { CellFault } from './types';
+import { looksLikeDate } from './words';
+
+export type CellReading<T> = { value: T; settled: boolean } | { fault: CellFault | 'needsUnit' };
+
+// Longer than any board, and shorter than a date's serial number read as millimetres.
+const LONGEST_PART = sizeOf(30, 'm');
+
+const SIZE_FAULTS: Partial<Record<ReadingFault, CellFault>> = {
+  ambiguousSeparator: 'ambiguousNumber',
+  fractionNeedsUnit: 'fractionNeedsUnit',
+};
+
+export function readSize(cell: string, unit: LengthUnit | null, separators: Separators | null): CellReading<Size> {
+  if (cell === '') return { fault: 'missingSize' };
+  const size = parseSize(cell, unit, separators);
+  if (size.ok) {
+    if (size.value.lte(0)) return { fault: 'badSize' };
+    return size.value.gt(LONGEST_PART) ? { fault: 'sizeTooLarge' } : size;
+  }
+  if (looksLikeDate(cell)) return { fault: 'sizeIsDate' };
+  if (size.fault !== 'needsUnit' || unit) return { fault: SIZE_FAULTS[size.fault] ?? 'badSize' };
+  // A cell that is wrong in any unit is no reason to ask for one.
+  const inInches = readSize(cell, 'in', separators);
+  return 'fault' in inInches && inInches.fault === 'badSize' ? inInches : { fault: 'needsUnit' };
+}
+
+const COUNT_WORDS = /^[x×] ?| ?([x×]|pcs?|ea|off|stk?|stück|uds?|un|pzs?|pces?)\.?$/gi;
+
+export function readQuantity(cell: string, separators: Separators | null): CellReading<number> {
+  const count = parseNumber(cell.replace(COUNT_WORDS, ''), separators);
+  if (!count.ok) return { fault: count.fault === 'ambiguousSeparator' ? 'ambiguousNumber' : 'badQuantity' };
+  const isWhole = count.value.gt(0) && count.value.round().eq(count.value);
+  return isWhole ? { value: count.value.toNumber(), settled: count.settled } : { fault: 'badQuantity' };
+}
