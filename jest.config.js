@@ -9,6 +9,7 @@ const untranspiled = [
   'immer',
   'react-redux',
   '@reduxjs',
+  '@exodus',
 ];
 
 const phone = (platform) => ({
@@ -24,7 +25,13 @@ const phone = (platform) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { ...shared, displayName: 'unit', testEnvironment: 'node', testMatch: ['<rootDir>/**/*.test.ts'] },
+    {
+      ...shared,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      transformIgnorePatterns: ['node_modules/(?!@exodus)'],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+    },
     phone('ios'),
     phone('android'),
   ],
