@@ -1,0 +1,27 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+
+import { MARGIN_POINTS, PAPER_POINTS, type PrintPage } from '@/lib/domain/print-page';
+import { safeFileName } from '@/lib/domain/text';
+
+import { shareFile } from './share';
+
+// Android takes its margins from the page's CSS; iOS needs them here.
+const margins = { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS };
+
+const renderPdf = async ({ markup, paper }: PrintPage): Promise<string> =>
+  (await printToFileAsync({ html: markup, margins, ...PAPER_POINTS[paper] })).uri;
+
+export async function print(page: PrintPage): Promise<void> {
+  await printAsync({ uri: await renderPdf(page) }).catch((error: { code?: string }) => {
+    // iOS reports a dismissed print dialog as a failure.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
+}
+
+export async function sharePdf(page: PrintPage): Promise<void> {
+  const rendered = new File(await renderPdf(page));
+  const bytes = await rendered.bytes();
+  rendered.delete();
+  await shareFile(safeFileName(page.title, 'pdf'), bytes, 'application/pdf');
+}

@@ -1,0 +1,21 @@
+import countryToCurrency from 'country-to-currency';
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { Region } from '@/lib/domain/shop-defaults';
+
+export function readRegion(): Region {
+  const locales = getLocales();
+  const { languageCode, regionCode, currencyCode, decimalSeparator, digitGroupingSeparator } = locales[0];
+  const decimal = decimalSeparator === ',' ? ',' : '.';
+  const usualGroup = decimal === ',' ? '.' : ',';
+  // Space Grotesk lacks the narrow space that French uses.
+  const group = (digitGroupingSeparator ?? '').replace(/\s/, '\u00a0');
+  return {
+    locale: [languageCode ?? 'en', regionCode].filter(Boolean).join('-'),
+    country: regionCode,
+    currency: currencyCode ?? (countryToCurrency as Record<string, string>)[regionCode ?? ''] ?? null,
+    languages: locales.flatMap((locale) => locale.languageCode ?? []),
+    separators: { decimal, group: /^['’\u00a0]$/.test(group) ? group : usualGroup },
+    firstWeekday: (getCalendars()[0].firstWeekday ?? 1) - 1,
+  };
+}
