@@ -44,3 +44,6 @@ export function decimalOf(value: Fraction, places: number): Big {
   const scaled = roundToStep(value.mul(`1${'0'.repeat(places)}`), new Fraction(1));
   return new Big(`${scaled.toFraction()}e-${places}`);
 }
+
+/** 1,000 feet: past this a size is a slip of the thumb. */
+export const MAX_SIZE: Size = sizeOf(1000, 'ft');

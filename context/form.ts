@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { readDraft, setDraft } from './drafts';
+import { feel } from './feel';
+
+export type DraftForm<T extends FieldValues> = UseFormReturn<T> & {
+  /** The form opened with something typed earlier and never saved. */
+  restored: boolean;
+  discard(): void;
+  /** A press handler that validates and saves. The draft goes only when `save` succeeds. */
+  submit(save: (values: T) => unknown): () => Promise<boolean>;
+};
+
+/** A react-hook-form whose changed fields survive leaving the screen and closing the app. `saved` is read once. */
+export function useDraftForm<T extends FieldValues>(key: string, saved: T): DraftForm<T> {
+  const [original] = useState(saved);
+  const [restored, setRestored] = useState(() => readDraft(key) !== undefined);
+  const form = useForm<T>({ defaultValues: copyOf({ ...original, ...readDraft<T>(key) }) as DefaultValues<T> });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const changed = Object.entries(values).filter(
+            ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name]),
+          );
+          setDraft(key, changed.length > 0 ? copyOf(Object.fromEntries(changed)) : undefined);
+        },
+      }),
+    [form, key, original],
+  );
+
+  function forget(): void {
+    setDraft(key, undefined);
+    setRestored(false);
+  }
+
+  return {
+    ...form,
+    restored,
+    discard() {
+      form.reset(copyOf(original));
+      forget();
+    },
+    submit: (save) => async () => {
+      let accepted = false;
+      await form.handleSubmit(async (values) => {
+        await save(values);
+        accepted = true;
+      })();
+      feel(accepted ? 'saved' : 'refused');
+      if (accepted) forget();
+      return accepted;
+    },
+  };
+}
+
+// The store freezes what it holds and the form edits in place, so the two never share an object.
+function copyOf<T>(value: T): T {
+  return JSON.parse(JSON.stringify(value)) as T;
+}

@@ -1,0 +1,53 @@
+import { useSyncExternalStore } from 'react';
+
+import { Refusal } from '@/lib/domain/refusal';
+import { explain } from '@/lib/i18n/text';
+
+import { feel } from './feel';
+
+export type Toast = { message: string; failed?: boolean; action?: { label: string; onPress(): unknown } };
+export type Question = { title: string; message: string; confirmLabel: string; destructive?: boolean };
+
+type Notices = { toast: Toast | null; question: (Question & { answer(yes: boolean): void }) | null };
+
+let notices: Notices = { toast: null, question: null };
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+const listeners = new Set<() => void>();
+
+function publish(changes: Partial<Notices>): void {
+  notices = { ...notices, ...changes };
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useNotices = (): Notices => useSyncExternalStore(subscribe, () => notices);
+
+export const hideToast = (): void => publish({ toast: null });
+
+/** Confirms that something happened, with at most one follow-up such as Undo or Open. */
+export function showToast(toast: Toast): void {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(hideToast, toast.action || toast.failed ? 7000 : 3000);
+  feel(toast.failed ? 'refused' : 'saved');
+  publish({ toast });
+}
+
+export function reportError(error: unknown): void {
+  if (!(error instanceof Refusal)) console.error(error);
+  showToast({ message: explain(error), failed: true });
+}
+
+/** Asks in the app's own sheet, since a browser drops system alerts. */
+export const ask = (question: Question): Promise<boolean> =>
+  new Promise((resolve) => {
+    notices.question?.answer(false);
+    const answer = (yes: boolean): void => {
+      publish({ question: null });
+      resolve(yes);
+    };
+    publish({ question: { ...question, answer } });
+  });

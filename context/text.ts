@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+
+import { createFormats, type Formats } from '@/lib/i18n/formats';
+import { i18n, type Translate } from '@/lib/i18n/text';
+import { readRegion } from '@/lib/platform/region';
+
+import { store, useSession } from './store';
+
+export const useText = (): Translate => useTranslation(undefined, { i18n }).t as Translate;
+
+type State = ReturnType<typeof store.getState>;
+
+const selectFormats = createSelector(
+  [
+    (state: State) => state.settings.language,
+    (state: State) => state.settings.units,
+    (state: State) => state.settings.precision,
+    (state: State) => state.settings.inchStyle,
+  ],
+  (language, units, precision, inchStyle) => createFormats(readRegion(), { language, units, precision, inchStyle }),
+);
+
+export const useFormats = (): Formats => useSession(selectFormats);
+
+export const currentFormats = (): Formats => selectFormats(store.getState());

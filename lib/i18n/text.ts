@@ -1,0 +1,54 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import type { Language } from '@/lib/domain/records/settings';
+import { Refusal } from '@/lib/domain/refusal';
+
+import { de } from './locales/de';
+import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { pt } from './locales/pt';
+
+type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+type Paths<T> = { [K in keyof T & string]: T[K] extends string ? Singular<K> : `${K}.${Paths<T[K]>}` }[keyof T &
+  string];
+
+export type TextKey = Paths<typeof en>;
+export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
+
+// Functions, so that only the language in use is loaded.
+const CATALOGUES: Record<Language, () => object> = {
+  en: () => en,
+  es: () => es,
+  fr: () => fr,
+  de: () => de,
+  pt: () => pt,
+};
+
+export const i18n = createInstance();
+// React and the html tag do the escaping.
+void i18n.init({
+  resources: {},
+  lng: 'en',
+  fallbackLng: false,
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export function speak(language: Language): void {
+  if (!i18n.hasResourceBundle(language, 'translation'))
+    i18n.addResourceBundle(language, 'translation', CATALOGUES[language]());
+  void i18n.changeLanguage(language);
+}
+
+/** For text made outside a screen. Screens use `useText`, which redraws when the language changes. */
+export const translate: Translate = (key, values) => i18n.t(key, values);
+
+export function explain(error: unknown): string {
+  if (error instanceof Refusal) return translate(error.reason as TextKey, error.values);
+  const outOfSpace = /SQLITE_FULL|disk is full|quota|no space|enough space/i.test(String(error));
+  return translate(outOfSpace ? 'common.errors.storageFull' : 'common.errors.failed');
+}
