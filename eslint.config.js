@@ -22,6 +22,8 @@ const zones = layers.map((layer) => ({
 
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 const drawingModules = ['expo-router', 'expo-linear-gradient', 'expo-status-bar', 'expo-font'];
+const SHOWN_TO_USERS =
+  /^(label|title|hint|detail|message|sentence|placeholder|error|aria-label|\w+Label|accessibilityHint)$/;
 const forbid = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
 module.exports = defineConfig([
@@ -68,9 +70,8 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['(.*L|l)abel', '(.*H|h)int', 'title', 'placeholder', 'message', 'detail', 'sentence', 'error'],
-          },
+          'jsx-attributes': { include: [SHOWN_TO_USERS] },
+          'object-properties': { include: [SHOWN_TO_USERS] },
           callees: { exclude: ['.*'] },
           words: { exclude: [/^[^\p{L}]*$/u] },
         },

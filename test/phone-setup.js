@@ -1,0 +1,10 @@
+// Stand-ins for the native side. SQLite is real, behind the same port that the phone's is.
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@/lib/platform/sqlite', () => ({ openSqlite: async () => require('./database').sqliteDriver() }));
+jest.mock('@/lib/platform/ids', () => ({ newId: () => require('node:crypto').randomUUID() }));
+jest.mock('@/lib/platform/region', () => ({ readRegion: () => require('./database').US_REGION }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppRoot } from '@/components/frame/AppRoot';
+import { useFlag } from '@/context/settings';
+
+function Routes(): ReactNode {
+  const agreed = useFlag('acceptedAt') !== null;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={agreed}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!agreed}>
+        <Stack.Screen name="welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppRoot>
+      <Routes />
+    </AppRoot>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+
+import { FieldScope } from './fields/FieldScope';
+import { SizeKeys } from './fields/SizeKeys';
+import { frameStyles, KEYBOARD_SCROLL } from './frame/frame-styles';
+import { Notices } from './frame/Notices';
+import { SheetFrame } from './frame/SheetFrame';
+
+export type SheetProps = {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  /** false gives a full-height sheet whose content scrolls by itself. */
+  scroll?: boolean;
+  /** What Enter does in the last field. */
+  onSubmit?(): void;
+  children: ReactNode;
+};
+
+/** The bottom sheet. It is open while it is rendered; render a sheet that it opens among its children. */
+export function Sheet({ title, onClose, footer, scroll = true, onSubmit, children }: SheetProps): ReactNode {
+  return (
+    <SheetFrame title={title} onClose={onClose} tall={!scroll} overlay={<Notices />}>
+      <FieldScope onSubmit={onSubmit}>
+        {scroll ? (
+          <ScrollView {...KEYBOARD_SCROLL} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <SizeKeys />
+        {footer && <View style={frameStyles.footer}>{footer}</View>}
+      </FieldScope>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md } });

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { useText } from '@/context/text';
+import type { UnitSystem } from '@/lib/domain/numbers/size';
+
+import { Segmented } from './Chips';
+
+export function UnitToggle(props: { value: UnitSystem; onChange(units: UnitSystem): unknown }): ReactNode {
+  const t = useText();
+  const options = (['imperial', 'metric'] as const).map((value) => ({ value, label: t(`common.units.${value}`) }));
+  return <Segmented label={t('common.units.label')} options={options} {...props} />;
+}

@@ -1,0 +1,61 @@
+import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+
+/** How the frame reaches one text input. */
+export type FieldHandle = { focus(): void; blur(): void; type(text: string): void };
+
+type Scope = {
+  join(field: FieldHandle): () => void;
+  /** Goes to the next field, or submits after the last. */
+  advance(from: FieldHandle): void;
+  offerSizeKeys(field: FieldHandle | null): void;
+};
+
+const ScopeContext = createContext<Scope | null>(null);
+const SizeTargetContext = createContext<FieldHandle | null>(null);
+
+export const useFieldScope = (): Scope | null => useContext(ScopeContext);
+export const useSizeTarget = (): FieldHandle | null => useContext(SizeTargetContext);
+
+// Long enough for the tap that ended the typing to land before the layout moves.
+const LINGER_MS = 250;
+
+/** Links the fields of a screen or sheet in the order that they appear, so a row is typed without leaving the keyboard. */
+export function FieldScope({ onSubmit, children }: { onSubmit?(): void; children: ReactNode }): ReactNode {
+  const [sizeTarget, setSizeTarget] = useState<FieldHandle | null>(null);
+  const fields = useRef<FieldHandle[]>([]);
+  const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const submit = useRef(onSubmit);
+  useEffect(() => {
+    submit.current = onSubmit;
+  });
+
+  const scope = useMemo<Scope>(
+    () => ({
+      join(field) {
+        fields.current.push(field);
+        return () => {
+          fields.current = fields.current.filter((other) => other !== field);
+          setSizeTarget((target) => (target === field ? null : target));
+        };
+      },
+      advance(from) {
+        const next = fields.current[fields.current.indexOf(from) + 1];
+        if (next) next.focus();
+        else if (submit.current) submit.current();
+        else from.blur();
+      },
+      offerSizeKeys(field) {
+        clearTimeout(leaving.current);
+        if (field) setSizeTarget(field);
+        else leaving.current = setTimeout(() => setSizeTarget(null), LINGER_MS);
+      },
+    }),
+    [],
+  );
+
+  return (
+    <ScopeContext value={scope}>
+      <SizeTargetContext value={sizeTarget}>{children}</SizeTargetContext>
+    </ScopeContext>
+  );
+}

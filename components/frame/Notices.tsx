@@ -1,0 +1,120 @@
+import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { hideToast, useNotices, type Toast } from '@/context/notices';
+import { useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
+
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Split } from '../Layout';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+import { SheetFrame } from './SheetFrame';
+
+// A sheet is a native modal that covers all else, so each has an outlet and the newest one speaks.
+let outlets: string[] = [];
+const listeners = new Set<() => void>();
+
+function setOutlets(next: string[]): void {
+  outlets = next;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** At the top, where neither the keyboard nor a sheet hides it. Only its action takes taps. */
+function ToastBar({ message, failed, action }: Toast): ReactNode {
+  const { hues } = useTheme();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  const follow = (): unknown => {
+    hideToast();
+    return action?.onPress();
+  };
+  return (
+    <View style={[styles.dock, { top: top + 64 }]}>
+      <View
+        role={failed ? 'alert' : 'status'}
+        testID="toast"
+        style={[styles.toast, { backgroundColor: failed ? hues.red.solid : hues.slate.solid }]}
+      >
+        <View style={styles.words}>
+          <Icon name={failed ? 'alert-circle-outline' : 'checkmark-circle-outline'} tone="onAccent" />
+          <Text type="small" tone="onAccent" numberOfLines={6}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Touch label={action.label} onPress={follow} style={styles.action}>
+            <Text type="control" tone="onAccent" style={styles.link}>
+              {action.label}
+            </Text>
+          </Touch>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Notices({ root }: { root?: boolean }): ReactNode {
+  const t = useText();
+  const id = useId();
+  const { toast, question } = useNotices();
+  const speaks = useSyncExternalStore(subscribe, () => outlets.at(-1) === id);
+  useEffect(() => {
+    setOutlets(root ? [id, ...outlets] : [...outlets, id]);
+    return () => setOutlets(outlets.filter((outlet) => outlet !== id));
+  }, [id, root]);
+
+  if (!speaks) return null;
+  return (
+    <>
+      {toast && <ToastBar {...toast} />}
+      {question && (
+        <SheetFrame title={question.title} onClose={() => question.answer(false)}>
+          <View style={styles.question}>
+            <Text tone="muted">{question.message}</Text>
+            <Split>
+              <Button look="tinted" label={t('common.cancel')} onPress={() => question.answer(false)} />
+              <Button
+                danger={question.destructive}
+                label={question.confirmLabel}
+                onPress={() => question.answer(true)}
+                testID="confirm"
+              />
+            </Split>
+          </View>
+        </SheetFrame>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: RADIUS.lg,
+    boxShadow: '0 4px 16px rgba(0,0,0,0.3)',
+    pointerEvents: 'box-none',
+  },
+  words: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    pointerEvents: 'none',
+  },
+  action: { justifyContent: 'center', paddingHorizontal: SPACE.md },
+  link: { textDecorationLine: 'underline' },
+  question: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

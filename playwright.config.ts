@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: launchOptions(),
+  },
+  webServer: { command: `npx sirv dist --single --dev --quiet --host 127.0.0.1 --port ${port}`, port },
+});
