@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { saveClient, type ClientDetails } from '@/context/clients';
+import { useDraftForm } from '@/context/form';
+import { useText } from '@/context/text';
+import type { Client } from '@/lib/domain/records/billing';
+
+import { FormField } from '../fields/FormField';
+import { TextField } from '../fields/TextField';
+import { FormSheet } from '../FormSheet';
+import { ContactFields } from './ContactFields';
+
+type Props = {
+  client?: Client;
+  /** What a new client's name starts as. */
+  name?: string;
+  onSaved?(id: string): unknown;
+  onClose(): void;
+};
+
+export function ClientSheet({ client, name = '', onSaved, onClose }: Props): ReactNode {
+  const t = useText();
+  const form = useDraftForm<ClientDetails>(
+    `client:${client?.id ?? `new:${name}`}`,
+    client ?? { name, phone: '', email: '', address: '', notes: '' },
+  );
+  async function save(details: ClientDetails): Promise<void> {
+    const id = await saveClient(details, client?.id);
+    await onSaved?.(id);
+  }
+  return (
+    <FormSheet title={client ? t('clients.edit') : t('clients.new')} form={form} onSave={save} onClose={onClose}>
+      <FormField
+        form={form}
+        name="name"
+        as={TextField}
+        label={t('common.name')}
+        required
+        autoFocus={!client}
+        autoCapitalize="words"
+      />
+      <ContactFields form={form} />
+      <FormField form={form} name="notes" as={TextField} label={t('common.notes')} multiline />
+    </FormSheet>
+  );
+}

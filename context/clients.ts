@@ -1,0 +1,40 @@
+import {
+  hasArchivedClients,
+  hasDocuments,
+  listClientChoices,
+  listClients,
+  removeClient,
+  writeClient,
+  type ClientDetails,
+  type ClientFilter,
+  type ClientSummary,
+} from '@/lib/db/clients';
+import { findRecord } from '@/lib/db/querying';
+import { clients } from '@/lib/db/schema';
+import type { Client } from '@/lib/domain/records/billing';
+
+import { database } from './database';
+import { usePagedQuery, useQuery, type Paged } from './query';
+
+export type { ClientDetails, ClientSummary };
+
+export const useClients = (filter: ClientFilter): Paged<ClientSummary> =>
+  usePagedQuery((q, limit) => listClients(q, filter, limit), [filter]);
+
+export const useClientChoices = (chosenId: string | null): ClientSummary[] | undefined =>
+  useQuery((q) => listClientChoices(q, chosenId), [chosenId]);
+
+export const useClient = (id: string): Client | null | undefined => useQuery((q) => findRecord(q, clients, id), [id]);
+
+export const useHasArchivedClients = (): boolean => useQuery(hasArchivedClients, []) ?? false;
+
+export const useHasDocuments = (clientId: string): boolean =>
+  useQuery((q) => hasDocuments(q, clientId), [clientId]) ?? false;
+
+export const saveClient = (details: ClientDetails, id?: string): Promise<string> =>
+  database().write((tx) => writeClient(tx, details, id));
+
+export const setClientArchived = (id: string, archived: boolean): Promise<void> =>
+  database().write((tx) => tx.update(clients, id, { archived }));
+
+export const deleteClient = (id: string): Promise<void> => database().write((tx) => removeClient(tx, id));

@@ -1,0 +1,65 @@
+import { and, eq, or } from 'drizzle-orm';
+
+import { clientSearchKey, tidyParty } from '@/lib/domain/clients/contact';
+import type { Client, Party } from '@/lib/domain/records/billing';
+import { Refusal } from '@/lib/domain/refusal';
+
+import type { Reader } from './database';
+import { matchesWords } from './querying';
+import { clients, documents } from './schema';
+import type { Writer } from './writer';
+
+export type ClientDetails = Party & Pick<Client, 'notes'>;
+export type ClientSummary = Pick<Client, 'id' | 'name' | 'email' | 'phone' | 'archived'>;
+export type ClientFilter = { search: string; archived: boolean };
+
+const summary = {
+  id: clients.id,
+  name: clients.name,
+  email: clients.email,
+  phone: clients.phone,
+  archived: clients.archived,
+};
+
+/** A search among current clients also finds archived ones, after them, so that nobody is entered twice. */
+export const listClients = (q: Reader, { search, archived }: ClientFilter, limit: number): Promise<ClientSummary[]> =>
+  q
+    .select(summary)
+    .from(clients)
+    .where(
+      and(
+        archived || !search.trim() ? eq(clients.archived, archived) : undefined,
+        matchesWords(clients.searchKey, search),
+      ),
+    )
+    .orderBy(clients.archived, clients.searchKey)
+    .limit(limit);
+
+export const listClientChoices = (q: Reader, chosenId: string | null): Promise<ClientSummary[]> =>
+  q
+    .select(summary)
+    .from(clients)
+    .where(or(eq(clients.archived, false), chosenId ? eq(clients.id, chosenId) : undefined))
+    .orderBy(clients.searchKey);
+
+export async function hasArchivedClients(q: Reader): Promise<boolean> {
+  return (await q.select({ id: clients.id }).from(clients).where(eq(clients.archived, true)).limit(1)).length > 0;
+}
+
+export async function hasDocuments(q: Reader, clientId: string): Promise<boolean> {
+  const found = await q.select({ id: documents.id }).from(documents).where(eq(documents.clientId, clientId)).limit(1);
+  return found.length > 0;
+}
+
+export async function writeClient(tx: Writer, details: ClientDetails, id?: string): Promise<string> {
+  const party = tidyParty(details);
+  const values = { ...party, notes: details.notes.trim(), searchKey: clientSearchKey(party) };
+  if (!id) return tx.put(clients, { ...values, archived: false });
+  await tx.update(clients, id, values);
+  return id;
+}
+
+export async function removeClient(tx: Writer, id: string): Promise<void> {
+  if (await hasDocuments(tx.q, id)) throw new Refusal('clients.hasDocuments');
+  await tx.remove(clients, id);
+}
