@@ -38,8 +38,8 @@ const MEANINGS = new Map(
   ),
 );
 
-const RAW = /\b(raw|rough|(de )?corte|cut|cutting|(de )?debit|(en |em )?brut[eoa]?)\b|\b(roh|zuschnitts?)/;
-const FINISHED = /\b(finished|finish|final|net|finie?|acabad[oa]|terminad[oa])\b|\bfertig/;
+const RAW = /\b(raw|rough|(de )?corte|cut|cutting|(de )?debit|(en |em )?brut[eoa]?|crud[oa])\b|\b(roh|zuschnitts?)/;
+const FINISHED = /\b(finished|finish|final|net|finie?|capable|acabad[oa]|terminad[oa])\b|\bfertig/;
 const STAGE_RANK = 100;
 const LONGEST_HEADER = 120;
 
@@ -52,7 +52,7 @@ function unitIn(heading: string): { unit: LengthUnit | null; rest: string } {
 }
 
 export function readHeading(cell: string): Heading {
-  const { unit, rest } = unitIn(cell.slice(0, LONGEST_HEADER).trim());
+  const { unit, rest } = unitIn(cell.slice(0, LONGEST_HEADER).normalize('NFKC').trim());
   const words = fold(rest.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/_/g, ' '));
   // The raw size is the one to cut, so it outranks a plain or finished one.
   const stage = RAW.test(words) ? 0 : FINISHED.test(words) ? 2 : 1;

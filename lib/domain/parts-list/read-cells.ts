@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { parseNumber } from '@/lib/domain/numbers/parse-number';
 import { parseSize } from '@/lib/domain/numbers/parse-size';
 import type { ReadingFault, Separators } from '@/lib/domain/numbers/reading';
@@ -16,9 +18,13 @@ const SIZE_FAULTS: Partial<Record<ReadingFault, CellFault>> = {
   fractionNeedsUnit: 'fractionNeedsUnit',
 };
 
+/** Spells out a spreadsheet's 2.825E+01, with enough places that its mark cannot be taken for thousands. */
+const withoutExponent = (cell: string): string =>
+  /^\d([.,]\d{1,15})?E[+-]\d\d$/i.test(cell) ? new Big(cell.replace(',', '.')).toFixed(16) : cell;
+
 export function readSize(cell: string, unit: LengthUnit | null, separators: Separators | null): CellReading<Size> {
   if (cell === '') return { fault: 'missingSize' };
-  const size = parseSize(cell, unit, separators);
+  const size = parseSize(withoutExponent(cell), unit, separators);
   if (size.ok) {
     if (size.value.lte(0)) return { fault: 'badSize' };
     return size.value.gt(LONGEST_PART) ? { fault: 'sizeTooLarge' } : size;
@@ -33,7 +39,7 @@ export function readSize(cell: string, unit: LengthUnit | null, separators: Sepa
 const COUNT_WORDS = /^[x×] ?| ?([x×]|pcs?|ea|off|stk?|stück|uds?|un|pzs?|pces?)\.?$/gi;
 
 export function readQuantity(cell: string, separators: Separators | null): CellReading<number> {
-  const count = parseNumber(cell.replace(COUNT_WORDS, ''), separators);
+  const count = parseNumber(withoutExponent(cell).replace(COUNT_WORDS, ''), separators);
   if (!count.ok) return { fault: count.fault === 'ambiguousSeparator' ? 'ambiguousNumber' : 'badQuantity' };
   const isWhole = count.value.gt(0) && count.value.round().eq(count.value);
   return isWhole ? { value: count.value.toNumber(), settled: count.settled } : { fault: 'badQuantity' };

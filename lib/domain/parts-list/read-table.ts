@@ -1,3 +1,5 @@
+import { unitNamed } from '@/lib/domain/numbers/parse-size';
+
 import { decodeText } from './decode';
 import { headerScore, mapHeadings, readHeading, startsWithNumber } from './headers';
 import { HEADER_REACH, splitRows } from './split-rows';
@@ -13,12 +15,16 @@ import {
 } from './types';
 import { kindNamed } from './words';
 
-const BINARY = /^(PK\u0003\u0004|%PDF-)|\u0000/;
+const BINARY = /^(PK\u0003\u0004|%PDF-)|\u0000.?\u0000/;
 
 function sectionNamed({ cells }: SheetRow): RowKind | null {
   const filled = cells.filter(Boolean);
   return filled.length === 1 ? kindNamed(filled[0]) : null;
 }
+
+const unitOfCell = (cell: string): TableRow['units'][number] => unitNamed(cell.replace(/[()[\]]/g, ''));
+
+const isUnitsRow = ({ cells }: SheetRow): boolean => cells.every((cell) => /^-?$/.test(cell) || unitOfCell(cell));
 
 /** Names each column by its field or else its heading, so that the columns of two headers can be matched. */
 function columnKeys(header: string[]): string[] {
@@ -26,7 +32,7 @@ function columnKeys(header: string[]): string[] {
   return header.map((heading, column) => FIELDS.find((field) => mapping[field] === column) ?? `${column} ${heading}`);
 }
 
-/** The rows under a header. A later header may order its columns differently, and its rows are lined up with the first. */
+/** The rows under a header. Those under a later header, whose order may differ, are lined up with the first. */
 function gatherRows(sheet: SheetRow[], headerAt: number): { header: string[]; rows: TableRow[] } {
   const header: string[] = [];
   const keys: string[] = [];
@@ -48,6 +54,8 @@ function gatherRows(sheet: SheetRow[], headerAt: number): { header: string[]; ro
       });
       const order = keys.map((key) => ownKeys.indexOf(key));
       own = { width: row.cells.length, order, units: order.map((at) => readHeading(row.cells[at] ?? '').unit) };
+    } else if (own && index === headerAt + 1 && isUnitsRow(row)) {
+      own.units = own.units.map((unit, column) => unit ?? unitOfCell(row.cells[column] ?? ''));
     } else if (own) {
       // Cells past the header mean that an unquoted comma has shifted the others.
       const fault = row.fault ?? (row.cells.slice(own.width).some(Boolean) ? 'extraCells' : undefined);
@@ -84,7 +92,7 @@ export function readTable(source: Uint8Array | string): TableResult {
   if (source.length > MAX_FILE_BYTES) return { ok: false, failure: 'fileTooLarge' };
   const text = typeof source === 'string' ? source : decodeText(source);
   if (text === null || BINARY.test(text)) return { ok: false, failure: 'notText' };
-  const sheet = splitRows(text);
+  const sheet = splitRows(text.replace(/\u0000/g, ''));
   if (sheet.length > MAX_ROWS) return { ok: false, failure: 'tooManyRows' };
   const table = sheet.length ? tableOf(sheet) : null;
   return table?.rows.length ? { ok: true, table } : { ok: false, failure: 'empty' };

@@ -24,7 +24,7 @@ const KINDS: [RowKind, RegExp][] = [
     /^(sheets?( goods?| stock| parts)?|panels?|tableros?|panneaux?|platten?(material|werkstoffe?)?|painel|chapas?)$/,
   ],
   ['solid', /^(solid( wood| stock| parts)?|(rough |dimensioned |dimensional )?lumber|dimensional|boards?)$/],
-  ['solid', /^((madera )?maciza|(bois )?massif|barres?|barras?|massivholz|(madeira )?macica)$/],
+  ['solid', /^((madera )?maciza|(bois )?massif|barres?|barras?|liston|stangenware|massivholz|(madeira )?macica)$/],
 ];
 
 export function kindNamed(cell: string): RowKind | null {
