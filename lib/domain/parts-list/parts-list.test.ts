@@ -63,14 +63,24 @@ describe('exporters', () => {
   });
 
   test('section lines give the kind of stock', () => {
-    expect(partsOf(fixture('sketchup-cutlister.csv'), 'in').map(({ kind }) => kind)).toEqual(['sheet', 'sheet', 'solid']);
+    expect(partsOf(fixture('sketchup-cutlister.csv'), 'in').map(({ kind }) => kind)).toEqual([
+      'sheet',
+      'sheet',
+      'solid',
+    ]);
   });
 });
 
 describe('tables', () => {
   test('an accent far down a file keeps its spelling', () => {
     const text = `Name,Length\n${'Rail,600\n'.repeat(2000)}Tür,700`;
-    for (const encoding of ['utf8', 'latin1']) expect(partsOf(Buffer.from(text, encoding), 'mm')[2000].label).toBe('Tür');
+    for (const encoding of ['utf8', 'latin1'])
+      expect(partsOf(Buffer.from(text, encoding), 'mm')[2000].label).toBe('Tür');
+  });
+
+  test('a lone accent among English words keeps its spelling', () => {
+    const text = 'Length,Label\n600,the inner section for the end of the stand\n700,Café';
+    for (const encoding of ['utf8', 'latin1']) expect(partsOf(Buffer.from(text, encoding), 'mm')[1].label).toBe('Café');
   });
 
   test('rows keep the numbers that a spreadsheet shows', () => {
@@ -83,7 +93,9 @@ describe('tables', () => {
   });
 
   test('a later header may change the order and the unit', () => {
-    expect(sizesOf('Name,Length (mm),Width (mm)\nA,600,300\nName,Width (cm),Length (cm),Thickness (mm)\nB,30,60,18')).toEqual([
+    expect(
+      sizesOf('Name,Length (mm),Width (mm)\nA,600,300\nName,Width (cm),Length (cm),Thickness (mm)\nB,30,60,18'),
+    ).toEqual([
       [600, 300, null],
       [600, 300, 18],
     ]);
@@ -144,9 +156,12 @@ describe('cells', () => {
     expect(read('Length;Width\n1,200;300', 'mm', US).settledByRegion).toEqual([2]);
   });
 
-  test.each(['4-Mar', 'Mar-04', '04. Mrz', '04-mars', '3/4/2026', '2026-03-04', '12.05.2026'])('%s is a date', (cell) => {
-    expect(skipsOf(`Name;Length;Thickness\nA;20;${cell}`, 'in')).toEqual([[2, 'A', 'sizeIsDate', cell]]);
-  });
+  test.each(['4-Mar', 'Mar-04', '04. Mrz', '04-mars', '3/4/2026', '2026-03-04', '12.05.2026'])(
+    '%s is a date',
+    (cell) => {
+      expect(skipsOf(`Name;Length;Thickness\nA;20;${cell}`, 'in')).toEqual([[2, 'A', 'sizeIsDate', cell]]);
+    },
+  );
 
   test('a unit comes from the cell, the header, a unit column or the column, before the user', () => {
     expect(sizesOf('Length [cm],Width,Thickness\n60,1",1\n1 m,2,2', 'mm')).toEqual([
@@ -181,7 +196,12 @@ test('an exported list reads back the same', () => {
   });
   fc.assert(
     fc.property(fc.array(part, { minLength: 1, maxLength: 8 }), style, (parts, chosen) => {
-      expect(read(Buffer.from(writePartsCsv(parts, chosen)))).toEqual({ ok: true, parts, skipped: [], settledByRegion: [] });
+      expect(read(Buffer.from(writePartsCsv(parts, chosen)))).toEqual({
+        ok: true,
+        parts,
+        skipped: [],
+        settledByRegion: [],
+      });
     }),
     { seed: 3, numRuns: 400 },
   );

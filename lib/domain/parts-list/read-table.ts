@@ -6,7 +6,6 @@ import { HEADER_REACH, splitRows } from './split-rows';
 import {
   FIELDS,
   MAX_FILE_BYTES,
-  MAX_ROWS,
   type PartsTable,
   type RowKind,
   type SheetRow,
@@ -93,7 +92,7 @@ export function readTable(source: Uint8Array | string): TableResult {
   const text = typeof source === 'string' ? source : decodeText(source);
   if (text === null || BINARY.test(text)) return { ok: false, failure: 'notText' };
   const sheet = splitRows(text.replace(/\u0000/g, ''));
-  if (sheet.length > MAX_ROWS) return { ok: false, failure: 'tooManyRows' };
+  if (!sheet) return { ok: false, failure: 'tooManyRows' };
   const table = sheet.length ? tableOf(sheet) : null;
   return table?.rows.length ? { ok: true, table } : { ok: false, failure: 'empty' };
 }
