@@ -67,6 +67,8 @@ export const cutInputs = z.object({
   kerf: f.size,
   trim: f.size,
   simpleCutsOnly: f.flag,
+  /** Leaves the offcuts on hand out of the plan. */
+  withoutOffcuts: z.optional(f.flag),
   materials: z.array(cutMaterial),
   stock: z.array(cutStock),
   parts: z.array(cutPart),
