@@ -136,6 +136,14 @@ describe('tables', () => {
 });
 
 describe('cells', () => {
+  test('a spreadsheet may add decimals to a Can Rotate column, or sum it', () => {
+    const text = 'Name,Length,Qty,Can Rotate\nA,600,2.0,0.0\nB,600,1.0,1.0\nTotal,1200,3,1';
+    expect(partsOf(text, 'mm').map(({ qty, grainLocked }) => [qty, grainLocked])).toEqual([
+      [2, true],
+      [1, false],
+    ]);
+  });
+
   test.each([
     'Length,Width\n(cm),mm\n60,300',
     'Length （cm）,Width in mm\n-,-\n60,300',

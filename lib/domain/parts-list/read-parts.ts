@@ -28,11 +28,11 @@ const NO_SIZE = /^([-–—]|n\/?a)$/i;
 const cellOf = (row: TableRow, mapping: Mapping, field: Field | null): string =>
   (field && row.cells[mapping[field] ?? -1]) || '';
 
-/** A total leaves the descriptive cells empty, which tells it from a part that is called "Total". */
+/** A total has no words in its descriptive cells, which tells it from a part that is called "Total". */
 function isTotal(row: TableRow, mapping: Mapping): boolean {
   const first = row.cells.find((cell) => cell && !startsWithNumber(cell)) ?? '';
   const descriptive = (['label', 'material', 'grainLocked', 'canRotate'] as const).map((f) => cellOf(row, mapping, f));
-  return descriptive.every((cell) => cell === '' || cell === first) && saysTotal(first);
+  return descriptive.every((cell) => cell === '' || cell === first || /^\d+$/.test(cell)) && saysTotal(first);
 }
 
 /** A title, a footer or a total without sizes: nobody meant it as a part. */

@@ -32,12 +32,15 @@ export function kindNamed(cell: string): RowKind | null {
   return KINDS.find(([, names]) => names.test(name))?.[0] ?? null;
 }
 
-export const saysNo = (cell: string): boolean => NO.test(fold(cell));
+// A spreadsheet may save 1 as 1.0.
+const answerIn = (cell: string): string => fold(cell).replace(/[.,]0+$/, '');
+
+export const saysNo = (cell: string): boolean => NO.test(answerIn(cell));
 export const saysTotal = (cell: string): boolean => TOTAL.test(fold(cell));
 
 /** Whether a Grain or Can Rotate cell locks the part; null when its value is unknown. */
 export function locksGrain(cell: string, column: 'grainLocked' | 'canRotate'): boolean | null {
-  const word = fold(cell);
+  const word = answerIn(cell);
   if (word === '') return true;
   if (YES.test(word)) return column === 'grainLocked';
   if (NO.test(word)) return column === 'canRotate';
