@@ -34,7 +34,22 @@ export const documents = sqliteTable(
     terms: text().notNull(),
   },
   (table) => [
-    index('documents_order').on(table.issueDate, table.createdAt),
+    // These two cover the list and its totals, which therefore never load a document's lines.
+    index('documents_list').on(
+      table.issueDate,
+      table.createdAt,
+      table.id,
+      table.kind,
+      table.stage,
+      table.voidedAt,
+      table.dueDate,
+      table.currency,
+      table.total,
+      table.number,
+      table.clientId,
+      table.searchKey,
+    ),
+    index('documents_owed').on(table.stage, table.voidedAt, table.id, table.currency, table.dueDate, table.total),
     index('documents_number').on(table.kind, table.number),
     index('documents_client').on(table.clientId),
     index('documents_project').on(table.projectId),

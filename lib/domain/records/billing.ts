@@ -36,6 +36,7 @@ export const documentRecord = z.object({
   voidedAt: z.nullable(f.instant),
   clientId: f.id,
   projectId: z.nullable(f.id),
+  /** The quote that an invoice was made from, or that a quote revises. */
   sourceQuoteId: z.nullable(f.id),
   issueDate: f.date,
   /** On a quote, the last day that it is valid. */

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { DocumentRow } from '@/context/documents';
+import { useFormats, useText } from '@/context/text';
+import { balanceOf, statusOf } from '@/lib/domain/billing/status';
+
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { StatusBadges } from './StatusBadges';
+
+export const KIND_LOOKS = {
+  quote: { icon: 'document-text-outline', hue: 'blue' },
+  invoice: { icon: 'receipt-outline', hue: 'teal' },
+} as const;
+
+/** `linked` is for a client's or project's own list, where the client goes without saying. */
+export function DocumentListRow({ row, linked }: { row: DocumentRow; linked?: boolean }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const name = row.number ?? t('billing.draftInvoice');
+  return (
+    <ListRow
+      {...KIND_LOOKS[row.kind]}
+      card={!linked}
+      testID="document"
+      title={linked ? name : row.clientName}
+      detail={`${linked ? t(`billing.kind.${row.kind}`) : name} · ${format.date(row.issueDate)}`}
+      value={format.money(row.total, row.currency)}
+      onPress={() => router.navigate(`/documents/${row.id}`)}
+    >
+      <StatusBadges standing={row} />
+      {statusOf(row) === 'partial' && (
+        <Text type="caption" tone="muted">
+          {t('billing.list.left', { amount: format.money(balanceOf(row), row.currency) })}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+
+import { openEditor } from '@/context/document-editor';
+import { useDocuments, type DocumentScope } from '@/context/documents';
+import { useText } from '@/context/text';
+
+import { Button } from '../Button';
+import { RowGroup, Section } from '../Card';
+import { Split } from '../Layout';
+import { DocumentListRow } from './DocumentListRow';
+
+const STEP = 5;
+
+/** The quotes and invoices of one client or project. */
+export function LinkedDocuments({ clientId, projectId }: DocumentScope): ReactNode {
+  const t = useText();
+  const { rows = [], loadMore } = useDocuments({ clientId, projectId });
+  const [shown, setShown] = useState(STEP);
+  const links = { ...(clientId && { client: clientId }), ...(projectId && { project: projectId }) };
+  function showMore(): void {
+    if (shown * 2 >= rows.length) loadMore();
+    setShown(shown * 2);
+  }
+  return (
+    <Section title={t('billing.list.title')}>
+      {rows.length > 0 && (
+        <RowGroup>
+          {rows.slice(0, shown).map((row) => (
+            <DocumentListRow key={row.id} row={row} linked />
+          ))}
+        </RowGroup>
+      )}
+      {rows.length > shown && <Button look="plain" label={t('billing.list.older')} onPress={showMore} />}
+      <Split least={140}>
+        {(['quote', 'invoice'] as const).map((kind) => (
+          <Button
+            key={kind}
+            look="tinted"
+            icon="add"
+            label={t(`billing.new.${kind}`)}
+            onPress={() => openEditor({ kind, ...links })}
+          />
+        ))}
+      </Split>
+    </Section>
+  );
+}

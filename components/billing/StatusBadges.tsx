@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { Hue } from '@/constants/palette';
+import { useText } from '@/context/text';
+import { flagsOf, statusOf, type DocumentStatus, type Standing } from '@/lib/domain/billing/status';
+import { today } from '@/lib/domain/calendar';
+
+import { Badge } from '../Badge';
+
+const HUES: Record<DocumentStatus, Hue> = {
+  draft: 'slate',
+  sent: 'blue',
+  accepted: 'green',
+  declined: 'slate',
+  unpaid: 'amber',
+  partial: 'amber',
+  paid: 'green',
+  void: 'slate',
+};
+
+export function StatusBadges({ standing }: { standing: Standing }): ReactNode {
+  const t = useText();
+  const status = statusOf(standing);
+  return (
+    <>
+      <Badge label={t(`billing.status.${status}`)} hue={HUES[status]} />
+      {flagsOf(standing, today()).map((flag) => (
+        <Badge key={flag} label={t(`billing.flag.${flag}`)} hue="red" />
+      ))}
+    </>
+  );
+}

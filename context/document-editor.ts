@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { createDocument, editDocument } from '@/lib/actions/billing/documents';
+import { replaceInvoice } from '@/lib/actions/billing/invoices';
+import type { Reader } from '@/lib/db/database';
+import { paidOn } from '@/lib/db/payments';
+import { findRecord } from '@/lib/db/querying';
+import { documents, projects } from '@/lib/db/schema';
+import {
+  blankContent,
+  contentOf,
+  redated,
+  type DocumentContent,
+  type DocumentKind,
+} from '@/lib/domain/billing/content';
+import type { DocumentForm } from '@/lib/domain/billing/form';
+import { today } from '@/lib/domain/calendar';
+import type { Minor } from '@/lib/domain/numbers/money';
+import type { BillingDocument } from '@/lib/domain/records/billing';
+import { newId } from '@/lib/platform/ids';
+
+import { database } from './database';
+import { useQuery } from './query';
+import { currentSettings } from './settings';
+import { useSession } from './store';
+
+/** What the editor is opened for. It is both the route's parameters and the name of the unfinished form. */
+export type EditorTask = {
+  kind: DocumentKind;
+  client?: string;
+  project?: string;
+  /** The document that is edited, or that a new one starts from. */
+  from?: string;
+  mode?: 'edit' | 'copy' | 'revise' | 'replace';
+  /** Tells apart the quotes that other screens hand over. */
+  handover?: string;
+};
+
+const DRAFT_PREFIX = 'document:';
+
+export const draftKeyOf = ({ kind, client, project, from, mode, handover }: EditorTask): string =>
+  DRAFT_PREFIX + JSON.stringify({ kind, client, project, from, mode, handover });
+
+export const openEditor = (task: EditorTask): void => router.navigate({ pathname: '/documents/new', params: task });
+
+export type EditorStart = {
+  content: DocumentContent;
+  source: BillingDocument | null;
+  /** The total may not fall below this. */ paid: Minor;
+};
+
+async function readStart(q: Reader, { kind, client, project, from, mode }: EditorTask): Promise<EditorStart | null> {
+  if (!from) {
+    const blank = blankContent(kind, currentSettings(), today());
+    const linked = project ? await findRecord(q, projects, project) : null;
+    const links = { clientId: client ?? linked?.clientId ?? '', projectId: linked?.id ?? null };
+    return { content: { ...blank, ...links, currency: linked?.currency ?? blank.currency }, source: null, paid: 0 };
+  }
+  const source = await findRecord(q, documents, from);
+  if (!source) return null;
+  const content = contentOf(source);
+  if (mode === 'edit') return { content, source, paid: Math.min(await paidOn(q, from), source.total) };
+  const renewed = { ...content, ...redated(content, today()) };
+  if (mode === 'replace') return { content: renewed, source, paid: await paidOn(q, from) };
+  // New ids, or a copy would claim the change orders that the original bills.
+  return { content: { ...renewed, lines: content.lines.map((line) => ({ ...line, id: newId() })) }, source, paid: 0 };
+}
+
+export const useEditorStart = (task: EditorTask): EditorStart | null | undefined =>
+  useQuery((q) => readStart(q, task), [task]);
+
+export const finishEditing = ({ from, mode }: EditorTask, content: DocumentContent): Promise<string> =>
+  database().write(async (tx) => {
+    if (from && mode === 'replace') return replaceInvoice(tx, from, content);
+    if (!from || mode !== 'edit') return createDocument(tx, content, mode === 'revise' ? from : null);
+    await editDocument(tx, from, content);
+    return from;
+  });
+
+export type Unfinished = { key: string; task: EditorTask; form: Partial<DocumentForm> };
+
+/** New documents that were begun and never saved. */
+export function useUnfinishedDocuments(): Unfinished[] {
+  const forms = useSession(
+    ({ drafts }) => Object.fromEntries(Object.entries(drafts).filter(([key]) => key.startsWith(DRAFT_PREFIX))),
+    shallowEqual,
+  );
+  return useMemo(
+    () =>
+      Object.entries(forms)
+        .map(([key, form]) => ({
+          key,
+          task: JSON.parse(key.slice(DRAFT_PREFIX.length)) as EditorTask,
+          form: form as Partial<DocumentForm>,
+        }))
+        .filter(({ task, form }) => form && task.mode !== 'edit'),
+    [forms],
+  );
+}

@@ -1,0 +1,50 @@
+import { findInvoiceOf } from '@/lib/db/documents';
+import { changeDocument } from '@/lib/db/documents-store';
+import { findRecord, requireRecord } from '@/lib/db/querying';
+import { documents } from '@/lib/db/schema';
+import { readSettings } from '@/lib/db/settings';
+import type { Writer } from '@/lib/db/writer';
+import { contentOf, usualDates } from '@/lib/domain/billing/content';
+import type { QuoteStage } from '@/lib/domain/billing/status';
+import { dateOf } from '@/lib/domain/calendar';
+import type { BillingDocument } from '@/lib/domain/records/billing';
+import { Refusal } from '@/lib/domain/refusal';
+
+import { createDocument } from './documents';
+import { addChosenOrders, issueInvoice } from './invoices';
+import { transferPayments } from './transfer';
+
+/** An accepted revision takes the place of the quotes before it, so a job is neither counted nor paid for twice. */
+async function supersedeEarlier(tx: Writer, revision: BillingDocument): Promise<void> {
+  const seen = new Set([revision.id]);
+  for (let id = revision.sourceQuoteId; id && !seen.has(id);) {
+    seen.add(id);
+    const earlier = await findRecord(tx.q, documents, id);
+    if (earlier?.clientId !== revision.clientId || (await findInvoiceOf(tx.q, id))) return;
+    await transferPayments(tx, id, revision.id);
+    if (earlier.stage !== 'declined') await changeDocument(tx, id, { stage: 'declined' });
+    id = earlier.sourceQuoteId;
+  }
+}
+
+export async function setQuoteStage(tx: Writer, id: string, stage: QuoteStage): Promise<void> {
+  const quote = await requireRecord(tx.q, documents, id);
+  if (quote.stage === stage) return;
+  if (stage !== 'accepted' && (await findInvoiceOf(tx.q, id))) throw new Refusal('billing.errors.invoiced');
+  await changeDocument(tx, id, { stage });
+  if (stage === 'accepted') await supersedeEarlier(tx, quote);
+}
+
+/** Accepts a quote and issues its invoice, with the deposit. A quote that has its invoice gives that one again. */
+export async function convertQuote(tx: Writer, id: string, orderIds: string[] = []): Promise<string> {
+  const existing = await findInvoiceOf(tx.q, id);
+  if (existing) return existing.id;
+  await setQuoteStage(tx, id, 'accepted');
+  const quote = contentOf(await requireRecord(tx.q, documents, id));
+  const dates = usualDates('invoice', (await readSettings(tx.q)).profile, dateOf(tx.device.now()));
+  const content = await addChosenOrders(tx, { ...quote, ...dates, kind: 'invoice', deposit: null }, orderIds);
+  const invoiceId = await createDocument(tx, content, id);
+  await issueInvoice(tx, invoiceId);
+  await transferPayments(tx, id, invoiceId);
+  return invoiceId;
+}

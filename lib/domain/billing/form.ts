@@ -1,0 +1,60 @@
+import { hasValue, type Entry } from '../numbers/entry';
+import type { Portion } from '../records/billing';
+import type { DocumentContent } from './content';
+
+/** A document as its editor holds it: flat, and with room for what is half typed. */
+export type DocumentForm = Pick<
+  DocumentContent,
+  'kind' | 'projectId' | 'issueDate' | 'currency' | 'lines' | 'notes' | 'terms'
+> & {
+  clientId: string | null;
+  dueDate: string;
+  discountKind: Portion['kind'];
+  discount: Entry;
+  depositKind: Portion['kind'];
+  deposit: Entry;
+  firstTaxName: string;
+  firstTaxRate: Entry;
+  secondTaxName: string;
+  secondTaxRate: Entry;
+};
+
+export const formOf = ({ clientId, dueDate, discount, deposit, taxes, ...same }: DocumentContent): DocumentForm => ({
+  ...same,
+  clientId: clientId || null,
+  dueDate: dueDate ?? '',
+  discountKind: discount?.kind ?? 'percent',
+  discount: discount?.value ?? '',
+  depositKind: deposit?.kind ?? 'percent',
+  deposit: deposit?.value ?? '',
+  firstTaxName: taxes[0]?.name ?? '',
+  firstTaxRate: taxes[0]?.rate ?? '',
+  secondTaxName: taxes[1]?.name ?? '',
+  secondTaxRate: taxes[1]?.rate ?? '',
+});
+
+const portionFrom = (kind: Portion['kind'], value: Entry): Portion | null =>
+  hasValue(value) && value !== '0' ? { kind, value } : null;
+
+/** A field that cannot be read counts as empty, so that totals stay live. The form refuses to save it. */
+export function contentFrom(form: DocumentForm): DocumentContent {
+  const { kind, projectId, issueDate, currency, lines } = form;
+  const taxes = [
+    { name: form.firstTaxName.trim(), rate: form.firstTaxRate },
+    { name: form.secondTaxName.trim(), rate: form.secondTaxRate },
+  ];
+  return {
+    kind,
+    projectId,
+    issueDate,
+    currency,
+    lines,
+    clientId: form.clientId ?? '',
+    dueDate: form.dueDate || null,
+    discount: portionFrom(form.discountKind, form.discount),
+    deposit: portionFrom(form.depositKind, form.deposit),
+    taxes: taxes.filter(({ rate }) => hasValue(rate)),
+    notes: form.notes.trim(),
+    terms: form.terms.trim(),
+  };
+}
