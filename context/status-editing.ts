@@ -1,0 +1,27 @@
+import {
+  listCountedStatuses,
+  removeStatus,
+  reorderStatus,
+  writeStatus,
+  type CountedStatus,
+  type StatusEdit,
+  type StatusNamer,
+} from '@/lib/db/status-editing';
+import type { Status } from '@/lib/domain/records/shop';
+
+import { database } from './database';
+import { useQuery } from './query';
+
+export type { CountedStatus };
+
+export const useCountedStatuses = (kind: Status['kind']): CountedStatus[] | undefined =>
+  useQuery((q) => listCountedStatuses(q, kind), [kind]);
+
+export const saveStatus = (edit: StatusEdit, nameOf: StatusNamer): Promise<void> =>
+  database().write((tx) => writeStatus(tx, edit, nameOf));
+
+export const moveStatus = (id: string, index: number): Promise<void> =>
+  database().write((tx) => reorderStatus(tx, id, index));
+
+export const deleteStatus = (id: string, replacementId: string | null): Promise<void> =>
+  database().write((tx) => removeStatus(tx, id, replacementId));

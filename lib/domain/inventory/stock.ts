@@ -1,0 +1,42 @@
+import Big from 'big.js';
+
+import type { Decimal } from '../numbers/money';
+import type { InventoryItem } from '../records/inventory';
+import { fold } from '../text';
+
+export const CATEGORIES = ['lumber', 'tool', 'consumable', 'hardware'] as const;
+
+export const STOCK_UNITS = [
+  'pieces',
+  'boardFeet',
+  'sheets',
+  'boxes',
+  'rolls',
+  'ft',
+  'm',
+  'm2',
+  'm3',
+  'lb',
+  'kg',
+  'qt',
+  'gal',
+  'l',
+] as const;
+
+/** With six decimals this is fifteen digits, which SQLite compares exactly. */
+export const MAX_STOCK = '999999999';
+
+export type ItemDetails = Omit<InventoryItem, 'id' | 'stamp' | 'lowStockNotified' | 'searchKey'>;
+
+export const isLow = ({ qty, minQty }: Pick<InventoryItem, 'qty' | 'minQty'>): boolean =>
+  minQty !== null && new Big(qty).lte(minQty);
+
+export function stepStock(qty: Decimal, step: number): Decimal {
+  const next = new Big(qty).plus(step);
+  if (next.gt(MAX_STOCK)) return MAX_STOCK;
+  return next.lt(0) ? '0' : next.toFixed();
+}
+
+/** The list is ordered by this too, and a line break sorts "Oak" before "Oak dowel". */
+export const itemSearchKey = ({ name, location, customValues }: ItemDetails): string =>
+  [name, location, ...Object.values(customValues)].map(fold).join('\n');
