@@ -1,0 +1,1 @@
+export { FractionScreen as default } from '@/components/fraction/FractionScreen';

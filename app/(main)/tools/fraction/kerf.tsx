@@ -1,0 +1,1 @@
+export { KerfScreen as default } from '@/components/fraction/KerfScreen';

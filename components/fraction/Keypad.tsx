@@ -1,0 +1,118 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, TARGET } from '@/constants/tokens';
+import { pressKey } from '@/context/fraction';
+import { useFormats, useText } from '@/context/text';
+import { useTheme } from '@/context/theme';
+import type { Key } from '@/lib/domain/fraction/calculator';
+
+import { Icon } from '../Icon';
+import type { Tone } from '../Text';
+import { Touch } from '../Touch';
+import { PanelText } from './PanelText';
+import { SlotGlyph } from './SlotGlyph';
+
+type Look = 'digit' | 'word' | 'operator' | 'clear' | 'equals';
+
+const NAMED = {
+  memoryClear: { key: 'memoryClear', face: 'MC', look: 'word' },
+  memoryRecall: { key: 'memoryRecall', face: 'MR', look: 'word' },
+  memorySubtract: { key: 'memorySubtract', face: 'M−', look: 'word' },
+  memoryAdd: { key: 'memoryAdd', face: 'M+', look: 'word' },
+  clear: { key: 'clear', face: 'AC', look: 'clear' },
+  sign: { key: 'sign', face: '+/−', look: 'word' },
+  numerator: { key: 'numerator', face: '', look: 'word' },
+  denominator: { key: 'denominator', face: '', look: 'word' },
+  backspace: { key: 'backspace', face: '', look: 'word' },
+  ft: { key: 'ft', face: 'ft', look: 'word' },
+  in: { key: 'in', face: 'in', look: 'word' },
+  cm: { key: 'cm', face: 'cm', look: 'word' },
+  mm: { key: 'mm', face: 'mm', look: 'word' },
+  divide: { key: '÷', face: '÷', look: 'operator' },
+  times: { key: '×', face: '×', look: 'operator' },
+  minus: { key: '−', face: '−', look: 'operator' },
+  plus: { key: '+', face: '+', look: 'operator' },
+  equals: { key: '=', face: '=', look: 'equals' },
+} as const satisfies Record<string, { key: Key; face: string; look: Look }>;
+
+type Name = keyof typeof NAMED | 'point' | number;
+
+const ROWS: Name[][] = [
+  ['memoryClear', 'memoryRecall', 'memorySubtract', 'memoryAdd', 'clear'],
+  ['sign', 'numerator', 'denominator', 'backspace', 'divide'],
+  ['ft', 7, 8, 9, 'times'],
+  ['in', 4, 5, 6, 'minus'],
+  ['cm', 1, 2, 3, 'plus'],
+  ['mm', 0, 'point', 'equals'],
+];
+
+const TONES: Record<Look, Tone> = {
+  digit: 'text',
+  word: 'muted',
+  operator: 'accent',
+  clear: 'danger',
+  equals: 'onAccent',
+};
+
+function KeyButton({ name }: { name: Name }): ReactNode {
+  const t = useText();
+  const { colours, accent, hues } = useTheme();
+  const { decimal } = useFormats().region.separators;
+  const character = name === 'point' ? decimal : String(name);
+  const { key, face, look } =
+    typeof name === 'number' || name === 'point'
+      ? { key: character as Key, face: character, look: 'digit' as const }
+      : NAMED[name];
+  const [backgroundColor, borderColor] = {
+    digit: [colours.card, colours.outline],
+    word: [colours.well, colours.border],
+    operator: [accent.tint, accent.edge],
+    clear: [hues.red.tint, hues.red.edge],
+    equals: [accent.solid, accent.solid],
+  }[look];
+
+  function drawFace(): ReactNode {
+    if (name === 'backspace') return <Icon name="backspace-outline" size={26} />;
+    if (name === 'numerator' || name === 'denominator') return <SlotGlyph slot={name} />;
+    return (
+      <PanelText type={look === 'word' || look === 'clear' ? 'title' : 'large'} tone={TONES[look]}>
+        {face}
+      </PanelText>
+    );
+  }
+
+  return (
+    <Touch
+      repeatable
+      label={typeof name === 'number' ? face : t(`fraction.keys.${name}`)}
+      onPress={() => pressKey(key)}
+      style={[styles.key, { backgroundColor, borderColor }]}
+    >
+      {drawFace()}
+    </Touch>
+  );
+}
+
+export const Keypad = memo(function Keypad({ gap }: { gap: number }): ReactNode {
+  const minHeight = ROWS.length * (TARGET + 1 + gap);
+  return (
+    <View testID="keypad" style={[styles.pad, { minHeight, margin: -gap / 2 }]}>
+      {ROWS.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map((name) => (
+            <View key={name} style={{ width: name === 'equals' ? '40%' : '20%', padding: gap / 2 }}>
+              <KeyButton name={name} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pad: { flex: 3 },
+  row: { flex: 1, flexDirection: 'row' },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: RADIUS.lg },
+});

@@ -1,0 +1,92 @@
+import { useMemo } from 'react';
+
+import {
+  CLEARED,
+  completedSum,
+  HISTORY_LENGTH,
+  pinEntry,
+  press,
+  preview,
+  restore,
+  type Calculator,
+  type Key,
+} from '@/lib/domain/fraction/calculator';
+import { keyFromKeyboard } from '@/lib/domain/fraction/keyboard';
+import { lengthOf, type Sum } from '@/lib/domain/fraction/quantity';
+import type { Notation } from '@/lib/domain/fraction/typing';
+import { shownSize, type SizeStyle } from '@/lib/domain/numbers/format-size';
+import type { Size } from '@/lib/domain/numbers/size';
+
+import { readDraft, setDraft, useDraft } from './drafts';
+import { feel } from './feel';
+import { currentFormats, useFormats } from './text';
+
+// Three drafts, so that a digit redraws and saves neither the history nor the controls.
+const SESSION = 'fraction';
+const HISTORY = 'fraction:history';
+const STYLE = 'fraction:style';
+
+type History = { sums: Sum[] };
+type StyleChoices = Partial<Pick<SizeStyle, 'units' | 'precision' | 'inchStyle'>>;
+
+const NO_HISTORY: History = { sums: [] };
+
+const session = (): Calculator => ({ ...CLEARED, ...readDraft<Calculator>(SESSION) });
+const history = (): Sum[] => readDraft<History>(HISTORY)?.sums ?? [];
+const currentStyle = (): SizeStyle => ({ ...currentFormats().sizeStyle, ...readDraft<StyleChoices>(STYLE) });
+
+export const currentNotation = (): Notation => ({
+  units: currentStyle().units,
+  separators: currentFormats().region.separators,
+});
+
+export const useCalculator = (): Calculator => useDraft(SESSION, CLEARED)[0];
+export const useCalculatorStyle = (): SizeStyle => useDraft(STYLE, useFormats().sizeStyle)[0];
+
+/** Newest first. */
+export function useHistory(): (Sum & { id: string })[] {
+  const [{ sums }] = useDraft(HISTORY, NO_HISTORY);
+  return useMemo(() => sums.map((sum, index) => ({ ...sum, id: String(index) })), [sums]);
+}
+
+/** Only what differs from Settings is kept, so the rest goes on following Settings. */
+export function changeCalculatorStyle(changes: StyleChoices): void {
+  if (changes.units) setDraft(SESSION, pinEntry(session(), currentNotation()));
+  const usual = currentFormats().sizeStyle;
+  const chosen = Object.entries({ ...readDraft<StyleChoices>(STYLE), ...changes });
+  setDraft(STYLE, Object.fromEntries(chosen.filter(([name, value]) => value !== usual[name as keyof SizeStyle])));
+}
+
+export function pressKey(key: Key): void {
+  const before = session();
+  const after = press(before, key, currentNotation());
+  feel(after.fault ? 'refused' : 'key');
+  setDraft(SESSION, after);
+  const sum = completedSum(before, after);
+  if (sum) setDraft(HISTORY, { sums: [sum, ...history()].slice(0, HISTORY_LENGTH) });
+}
+
+export function pressHardwareKey(name: string): boolean {
+  const key = keyFromKeyboard(name, session().entry);
+  if (key) pressKey(key);
+  return key !== null;
+}
+
+export const restoreSum = (sum: Sum): void => setDraft(SESSION, restore(session(), sum));
+
+/** Returns the way to undo it. */
+export function clearHistory(): () => void {
+  const sums = history();
+  setDraft(HISTORY, undefined);
+  return () => setDraft(HISTORY, { sums: [...history(), ...sums].slice(0, HISTORY_LENGTH) });
+}
+
+/** The calculator with the sum in progress worked out. */
+export const currentOutcome = (): Calculator => preview(session(), currentNotation());
+
+/** The result as the display rounds it, when it is a length that could be cut. */
+export function currentShownSize(): Size | null {
+  const size = lengthOf(currentOutcome().total);
+  const shown = size && shownSize(size, currentStyle());
+  return shown?.gt(0) ? shown : null;
+}

@@ -1,0 +1,48 @@
+import type { SizeStyle } from '../numbers/format-size';
+import { BASE_UNIT } from '../numbers/size';
+import { barePower, preview, type Calculator } from './calculator';
+import { ZERO, type Quantity } from './quantity';
+import { spellOperand, spellResult, spellSum, unitMark } from './spelling';
+import { hasUnit, lastTerm, openSlots, type Notation } from './typing';
+
+export type Readout = {
+  /** The sum so far. */
+  expression: string;
+  /** What is being typed, or else the result. */
+  figure: string;
+  /** Drawn faintly after the figure: the slots still open, and the unit that a bare number will take. */
+  implied: string;
+  /** What equals would give, where the figure does not already say it. */
+  preview: string;
+  value: Quantity | null;
+};
+
+function impliedBy(state: Calculator, { units }: SizeStyle): string {
+  const { entry } = state;
+  if (hasUnit(entry)) return openSlots(entry) + (entry.includes("'") && lastTerm(entry) ? '"' : '');
+  const unsure = units === 'metric' && /[ /]/.test(entry);
+  return openSlots(entry) + (unsure ? '' : unitMark(BASE_UNIT[units], barePower(state)));
+}
+
+function expressionOf({ total, operator, sums }: Calculator, style: SizeStyle): string {
+  if (total && operator) return `${spellOperand(total, style)} ${operator}`;
+  const last = sums.at(-1);
+  return last ? `${spellSum(last, style)} =` : '';
+}
+
+export function readoutOf(state: Calculator, style: SizeStyle, notation: Notation): Readout {
+  const { entry, held, operator, total, totalAsCount } = state;
+  const ahead = preview(state, notation);
+  const value = ahead.total;
+  const result = value ? spellResult(value, style) : '';
+  // Once 3 × is followed by a length, the 3 shows as the count that it has become.
+  const counted = totalAsCount && ahead.sums.at(-1)?.left === totalAsCount;
+  const expression = expressionOf(counted ? { ...state, total: totalAsCount } : state, style);
+  if (!entry && !(held && operator))
+    return { expression, figure: spellResult(held ?? total ?? ZERO, style), implied: '', preview: '', value };
+
+  const figure = held ? spellOperand(held, style) : entry;
+  const implied = held ? '' : impliedBy(state, style);
+  const saysMore = result !== '' && (operator !== null || result !== figure + implied);
+  return { expression, figure, implied, preview: saysMore ? `= ${result}`.replace('= ≈', '≈') : '', value };
+}
