@@ -6,10 +6,10 @@ export { expect };
 /** Every test also fails on an uncaught error, or on a request to another origin. */
 export const test = base.extend({
   page: async ({ page, baseURL }, run) => {
-    const faults = [];
+    const faults: unknown[] = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on('request', (request) => {
-      if (/^https?:/.test(request.url()) && !request.url().startsWith(baseURL)) faults.push(request.url());
+      if (/^https?:/.test(request.url()) && !request.url().startsWith(baseURL!)) faults.push(request.url());
     });
     await run(page);
     expect(faults).toEqual([]);
@@ -40,7 +40,8 @@ export const front = (page: Page) =>
   page.locator('[role=main]:not([aria-hidden=true] *):visible, [aria-modal=true]:visible').last();
 
 const within = (scope: Scope) => ('goto' in scope ? front(scope) : scope);
-const named = (scope: Scope, role, name: string | RegExp) => within(scope).getByRole(role, { name, exact: true });
+const named = (scope: Scope, role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
+  within(scope).getByRole(role, { name, exact: true });
 
 export const button = (scope: Scope, name: string | RegExp) => named(scope, 'button', name);
 export const field = (scope: Scope, label: string) => named(scope, 'textbox', label);
