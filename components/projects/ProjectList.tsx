@@ -1,5 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { useProjects } from '@/context/projects';
+import { useStatuses, useStatusName } from '@/context/statuses';
+import { useText } from '@/context/text';
+
+import { Chips } from '../Chips';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../fields/SearchField';
+import { PagedList } from '../PagedList';
+import { openProject, ProjectRow } from './ProjectRow';
+import { ProjectSheet } from './ProjectSheet';
+import { RunningTimer } from './RunningTimer';
 
 export function ProjectList(): ReactNode {
-  return null;
+  const t = useText();
+  const statusName = useStatusName();
+  const statuses = useStatuses('project') ?? [];
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<string | null>(null);
+  const [adding, setAdding] = useState(false);
+  const statusId = statuses.some(({ id }) => id === chosen) ? chosen : null;
+  const filters = [
+    { value: null, label: t('common.all') },
+    ...statuses.map((status) => ({ value: status.id, label: statusName(status) })),
+  ];
+  const add = { label: t('projects.new'), onPress: () => setAdding(true) };
+  return (
+    <>
+      <PagedList
+        {...useProjects({ search, statusId })}
+        add={add}
+        header={
+          <>
+            <RunningTimer />
+            <SearchField label={t('projects.search')} onSearch={setSearch} />
+            <Chips scroll label={t('common.status')} options={filters} value={statusId} onChange={setChosen} />
+          </>
+        }
+        renderRow={(project) => <ProjectRow project={project} />}
+        empty={
+          search || statusId ? (
+            <EmptyState icon="search-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />
+          ) : (
+            <EmptyState
+              icon="hammer-outline"
+              title={t('projects.empty.title')}
+              hint={t('projects.empty.hint')}
+              action={{ ...add, label: t('projects.empty.action') }}
+            />
+          )
+        }
+      />
+      {adding && <ProjectSheet onSaved={openProject} onClose={() => setAdding(false)} />}
+    </>
+  );
 }

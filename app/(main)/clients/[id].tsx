@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ClientScreen } from '@/components/clients/ClientScreen';
+
+export default function ClientRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ClientScreen key={id} id={id} />;
+}

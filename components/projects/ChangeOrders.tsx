@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+
+import { useChangeOrders } from '@/context/project-items';
+import { useText } from '@/context/text';
+import type { ChangeOrder, Project } from '@/lib/domain/records/projects';
+
+import { Button } from '../Button';
+import { RowGroup, Section } from '../Card';
+import { Text } from '../Text';
+import { ChangeOrderRow } from './ChangeOrderRow';
+import { ChangeOrderSheet } from './ChangeOrderSheet';
+
+export function ChangeOrders({ project }: { project: Project }): ReactNode {
+  const t = useText();
+  const orders = useChangeOrders(project.id) ?? [];
+  const [editing, setEditing] = useState<{ order?: ChangeOrder } | null>(null);
+  return (
+    <Section title={t('projects.changes.title')}>
+      {orders.length === 0 ? (
+        <Text type="small" tone="muted">
+          {t('projects.changes.hint')}
+        </Text>
+      ) : (
+        <RowGroup>
+          {orders.map((order) => (
+            <ChangeOrderRow
+              key={order.id}
+              order={order}
+              currency={project.currency}
+              onEdit={() => setEditing({ order })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Button look="tinted" icon="add" label={t('projects.changes.new')} onPress={() => setEditing({})} />
+      {editing && <ChangeOrderSheet project={project} {...editing} onClose={() => setEditing(null)} />}
+    </Section>
+  );
+}

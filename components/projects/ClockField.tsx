@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { useFormats, useText } from '@/context/text';
+import { instantAt, parseClockTime, type ClockTime } from '@/lib/domain/projects/time';
+
+import { EntryField, type EntryFieldProps, type Verdict } from '../fields/EntryField';
+
+// No clock changes on this day, so every time of day exists on it.
+const PLAIN_DAY = '2024-01-10';
+
+/** A time of day. It shows how it read the text, since "2:30" alone is in the morning. */
+export function ClockField(field: EntryFieldProps): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const spell = (time: ClockTime): string => format.time(instantAt(PLAIN_DAY, time));
+  function judge(text: string): Verdict {
+    const value = parseClockTime(text);
+    if (!value) return { fault: t('projects.time.badTime', { example: spell('14:30') }) };
+    return { value, readAs: spell(value) === text ? undefined : spell(value) };
+  }
+  return (
+    <EntryField
+      {...field}
+      judge={judge}
+      spell={spell}
+      suffixFor={() => undefined}
+      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+
+import { useExpenses } from '@/context/project-items';
+import type { ProjectDetail } from '@/context/projects';
+import { useFormats, useText } from '@/context/text';
+import type { Expense } from '@/lib/domain/records/projects';
+
+import { Badge } from '../Badge';
+import { EmptyState } from '../EmptyState';
+import { ListRow } from '../ListRow';
+import { PagedList } from '../PagedList';
+import { ResultCard } from '../ResultCard';
+import { ExpenseSheet } from './ExpenseSheet';
+
+export function ExpenseList({ project }: { project: ProjectDetail }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const [editing, setEditing] = useState<{ expense?: Expense } | null>(null);
+  return (
+    <>
+      <PagedList
+        {...useExpenses(project.id)}
+        add={{ label: t('projects.expenses.new'), onPress: () => setEditing({}) }}
+        header={
+          <ResultCard
+            label={t('projects.totals.expenses')}
+            figure={format.money(project.totals.expenses, project.currency)}
+          />
+        }
+        renderRow={(expense) => (
+          <ListRow
+            card
+            icon="receipt-outline"
+            title={expense.description}
+            detail={format.date(expense.date)}
+            value={format.money(expense.amount, project.currency)}
+            onPress={() => setEditing({ expense })}
+          >
+            {expense.itemName !== null && <Badge hue="teal" label={expense.itemName} />}
+          </ListRow>
+        )}
+        empty={
+          <EmptyState icon="receipt-outline" title={t('projects.expenses.empty')} hint={t('projects.expenses.hint')} />
+        }
+      />
+      {editing && <ExpenseSheet project={project} {...editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useDraftForm } from '@/context/form';
+import { saveExpense, useItemChoices } from '@/context/project-items';
+import { useText } from '@/context/text';
+import { today } from '@/lib/domain/calendar';
+import { fromMinor, toMinor } from '@/lib/domain/numbers/money';
+import type { Expense, Project } from '@/lib/domain/records/projects';
+
+import { DateField } from '../fields/DateField';
+import { FormField } from '../fields/FormField';
+import { MoneyField } from '../fields/NumberField';
+import { SearchPicker } from '../fields/SearchPicker';
+import { TextField } from '../fields/TextField';
+import { Split } from '../Layout';
+import { ItemSheet } from './ItemSheet';
+
+type Props = { project: Project; expense?: Expense; onClose(): void };
+
+export function ExpenseSheet({ project: { id: projectId, currency }, expense, onClose }: Props): ReactNode {
+  const t = useText();
+  const items = useItemChoices();
+  const form = useDraftForm(`expense:${expense?.id ?? `new:${projectId}`}`, {
+    description: expense?.description ?? '',
+    amount: expense ? fromMinor(expense.amount, currency) : '',
+    date: expense?.date ?? today(),
+    inventoryItemId: expense?.inventoryItemId ?? null,
+  });
+  const itemId = useWatch({ control: form.control, name: 'inventoryItemId' });
+  const item = items?.find(({ id }) => id === itemId);
+  return (
+    <ItemSheet
+      kind="expenses"
+      id={expense?.id}
+      title={expense ? t('projects.expenses.edit') : t('projects.expenses.new')}
+      form={form}
+      onClose={onClose}
+      onSave={(values) => saveExpense({ ...values, projectId, amount: toMinor(values.amount, currency) }, expense?.id)}
+    >
+      <FormField
+        form={form}
+        name="description"
+        as={TextField}
+        label={t('common.description')}
+        placeholder={item?.label}
+        required={!item}
+        autoFocus={!expense}
+      />
+      <Split>
+        <FormField form={form} name="amount" as={MoneyField} currency={currency} label={t('common.amount')} required />
+        <FormField form={form} name="date" as={DateField} label={t('common.date')} />
+      </Split>
+      <FormField
+        form={form}
+        name="inventoryItemId"
+        as={SearchPicker}
+        choices={items}
+        label={t('projects.expenses.item')}
+        noneLabel={t('projects.expenses.noItem')}
+      />
+    </ItemSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useProjectLinks } from '@/context/projects';
+import { useText } from '@/context/text';
+
+import { RowGroup, Section } from '../Card';
+import { ListRow } from '../ListRow';
+
+const LISTS = [
+  { kind: 'cutLists', route: 'cut-lists', icon: 'grid-outline', hue: 'blue' },
+  { kind: 'boardLists', route: 'board-lists', icon: 'layers-outline', hue: 'orange' },
+] as const;
+
+export function ProjectLinks({ projectId }: { projectId: string }): ReactNode {
+  const t = useText();
+  const links = useProjectLinks(projectId);
+  if (!links) return null;
+  return (
+    <Section title={t('projects.links.title')}>
+      <RowGroup>
+        <ListRow
+          icon="book-outline"
+          hue="violet"
+          title={t('common.tabs.journal')}
+          detail={links.journalEntries > 0 ? t('projects.links.entries', { count: links.journalEntries }) : undefined}
+          onPress={() => router.navigate(`/journal?project=${projectId}`)}
+        />
+        {LISTS.flatMap(({ kind, route, icon, hue }) =>
+          links[kind].map(({ id, name }) => (
+            <ListRow
+              key={id}
+              icon={icon}
+              hue={hue}
+              title={name}
+              detail={t(`projects.links.${kind}`)}
+              onPress={() => router.navigate(`/${route}/${id}`)}
+            />
+          )),
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+
+import { changeTask, useTasks } from '@/context/project-items';
+import { useText } from '@/context/text';
+import type { Task } from '@/lib/domain/records/projects';
+
+import { IconButton } from '../Button';
+import { useCardStyle } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { rowStyle } from '../ListRow';
+import { PagedList } from '../PagedList';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+import { TaskSheet } from './TaskSheet';
+
+function TaskRow({ task: { id, title, done }, onEdit }: { task: Task; onEdit(): void }): ReactNode {
+  const t = useText();
+  return (
+    <Row gap="none" style={useCardStyle()}>
+      <Touch
+        role="checkbox"
+        aria-checked={done}
+        label={title}
+        repeatable
+        onPress={() => changeTask(id, { done: !done })}
+        style={[rowStyle, { flex: 1 }]}
+      >
+        <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={26} tone={done ? 'success' : 'muted'} />
+        <Text grow tone={done ? 'muted' : 'text'} style={done && { textDecorationLine: 'line-through' }}>
+          {title}
+        </Text>
+      </Touch>
+      <IconButton
+        icon="create-outline"
+        tone="muted"
+        label={t('projects.tasks.editNamed', { title })}
+        onPress={onEdit}
+      />
+    </Row>
+  );
+}
+
+export function TaskList({ projectId }: { projectId: string }): ReactNode {
+  const t = useText();
+  const [editing, setEditing] = useState<{ task?: Task } | null>(null);
+  return (
+    <>
+      <PagedList
+        {...useTasks(projectId)}
+        add={{ label: t('projects.tasks.new'), onPress: () => setEditing({}) }}
+        renderRow={(task) => <TaskRow task={task} onEdit={() => setEditing({ task })} />}
+        empty={<EmptyState icon="checkbox-outline" title={t('projects.tasks.empty')} hint={t('projects.tasks.hint')} />}
+      />
+      {editing && <TaskSheet projectId={projectId} {...editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}

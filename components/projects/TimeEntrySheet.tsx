@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useDraftForm } from '@/context/form';
+import { useText } from '@/context/text';
+import { saveTimeEntry } from '@/context/time-entries';
+import { hasValue, isRejected } from '@/lib/domain/numbers/entry';
+import type { Decimal } from '@/lib/domain/numbers/money';
+import { spanForm, spanOf, type SpanForm } from '@/lib/domain/projects/time';
+import type { Project, TimeEntry } from '@/lib/domain/records/projects';
+
+import { DateField } from '../fields/DateField';
+import { FormField } from '../fields/FormField';
+import { MoneyField } from '../fields/NumberField';
+import { TextField } from '../fields/TextField';
+import { Split } from '../Layout';
+import { SwitchRow } from '../SwitchRow';
+import { ClockField } from './ClockField';
+import { ItemSheet } from './ItemSheet';
+
+type Props = { project: Project; entry?: TimeEntry; rate: Decimal; onClose(): void };
+
+export function TimeEntrySheet({ project, entry, rate, onClose }: Props): ReactNode {
+  const t = useText();
+  const form = useDraftForm(`time-entry:${entry?.id ?? `new:${project.id}`}`, {
+    ...spanForm(entry),
+    rate: rate === '0' ? '' : rate,
+    note: entry?.note ?? '',
+  });
+  const endsLater = useWatch({ control: form.control, name: 'endsLater' });
+
+  const checkTime = (time: string): string | undefined => (isRejected(time) ? t('common.fields.retype') : undefined);
+  function checkEnd(time: string, values: SpanForm): string | undefined {
+    if (isRejected(time) || !hasValue(values.from)) return checkTime(time);
+    const { start, end } = spanOf(values, entry);
+    return end < start ? t('projects.time.endsBeforeStart') : undefined;
+  }
+
+  return (
+    <ItemSheet
+      kind="timeEntries"
+      id={entry?.id}
+      title={entry ? t('projects.time.edit') : t('projects.time.new')}
+      form={form}
+      onClose={onClose}
+      onSave={(values) =>
+        saveTimeEntry(
+          { ...spanOf(values, entry), projectId: project.id, rate: values.rate || '0', note: values.note },
+          entry?.id,
+        )
+      }
+    >
+      <FormField form={form} name="date" as={DateField} label={t('common.date')} />
+      <Split>
+        <FormField form={form} name="from" as={ClockField} label={t('projects.time.from')} required check={checkTime} />
+        <FormField form={form} name="to" as={ClockField} label={t('projects.time.to')} required check={checkEnd} />
+      </Split>
+      <FormField form={form} name="endsLater" as={SwitchRow} label={t('projects.time.endsLater')} />
+      {endsLater && (
+        <FormField
+          form={form}
+          name="endDate"
+          as={DateField}
+          label={t('projects.time.endDate')}
+          hint={t('projects.time.endDateHint')}
+          optional
+        />
+      )}
+      <FormField
+        form={form}
+        name="rate"
+        as={MoneyField}
+        currency={project.currency}
+        fine
+        most="9999999"
+        label={t('projects.time.rate')}
+      />
+      <FormField form={form} name="note" as={TextField} label={t('projects.time.note')} />
+    </ItemSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+
+import type { ProjectDetail } from '@/context/projects';
+import { useFormats, useText } from '@/context/text';
+import { readUsualRate, startTimer, useRunningEntries, useTimeEntries } from '@/context/time-entries';
+import { dateOf } from '@/lib/domain/calendar';
+import type { Decimal } from '@/lib/domain/numbers/money';
+import { hoursAndMinutes, minutesOf } from '@/lib/domain/projects/time';
+import { labourCost } from '@/lib/domain/projects/totals';
+import type { TimeEntry } from '@/lib/domain/records/projects';
+
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ListRow } from '../ListRow';
+import { PagedList } from '../PagedList';
+import { ResultCard } from '../ResultCard';
+import { RunningTimer } from './RunningTimer';
+import { TimeEntrySheet } from './TimeEntrySheet';
+
+export function TimeList({ project }: { project: ProjectDetail }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const { id, currency, totals } = project;
+  const idle = useRunningEntries()?.every(({ projectId }) => projectId !== id);
+  const [editing, setEditing] = useState<{ entry?: TimeEntry; rate: Decimal } | null>(null);
+  const duration = (minutes: number): string => t('projects.time.duration', hoursAndMinutes(minutes));
+  const span = ({ start, end }: TimeEntry): string =>
+    `${format.date(dateOf(start))} · ${format.time(start)} – ${format.time(end ?? start)}`;
+  return (
+    <>
+      <PagedList
+        {...useTimeEntries(id)}
+        add={{ label: t('projects.time.new'), onPress: async () => setEditing({ rate: await readUsualRate(id) }) }}
+        header={
+          <>
+            <ResultCard
+              label={t('projects.totals.labour')}
+              figure={format.money(totals.labour, currency)}
+              sentence={duration(totals.minutes)}
+            />
+            <RunningTimer projectId={id} />
+            {idle && <Button icon="play" label={t('projects.time.start')} onPress={() => startTimer(id)} />}
+          </>
+        }
+        renderRow={(entry) => (
+          <ListRow
+            card
+            icon="time-outline"
+            title={duration(minutesOf(entry))}
+            detail={[span(entry), entry.note].filter(Boolean).join('\n')}
+            value={format.money(labourCost(entry, currency), currency)}
+            onPress={() => setEditing({ entry, rate: entry.rate })}
+          >
+            {entry.rate === '0' && <Badge hue="amber" label={t('projects.time.noRate')} />}
+          </ListRow>
+        )}
+        empty={<EmptyState icon="time-outline" title={t('projects.time.empty')} hint={t('projects.time.hint')} />}
+      />
+      {editing && <TimeEntrySheet project={project} {...editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { sumOf, toMinor, type Minor } from '../numbers/money';
+import { fractionOf } from '../numbers/size';
+import type { ChangeOrder, Expense, Project, TimeEntry } from '../records/projects';
+import { minutesOf } from './time';
+
+type Work = Pick<TimeEntry, 'start' | 'end' | 'rate'>;
+
+export type Ledger = {
+  changeOrders: Pick<ChangeOrder, 'priceDelta' | 'approved'>[];
+  timeEntries: Work[];
+  expenses: Pick<Expense, 'amount'>[];
+};
+
+/** All before tax. `left` is the total less labour and expenses. */
+export type ProjectTotals = Record<'quoted' | 'changes' | 'total' | 'labour' | 'expenses' | 'left', Minor> & {
+  minutes: number;
+};
+
+/** Each entry is rounded by itself, so that the list adds up to its total. */
+export const labourCost = (work: Work, currency: string): Minor =>
+  toMinor(fractionOf(work.rate).mul(minutesOf(work)).div(60), currency);
+
+export function projectTotals(
+  { quotedTotal: quoted, currency }: Pick<Project, 'quotedTotal' | 'currency'>,
+  ledger: Ledger,
+): ProjectTotals {
+  const changes = sumOf(ledger.changeOrders.filter(({ approved }) => approved).map(({ priceDelta }) => priceDelta));
+  const labour = sumOf(ledger.timeEntries.map((work) => labourCost(work, currency)));
+  const expenses = sumOf(ledger.expenses.map(({ amount }) => amount));
+  const total = quoted + changes;
+  const minutes = sumOf(ledger.timeEntries.map(minutesOf));
+  return { quoted, changes, total, labour, expenses, left: total - labour - expenses, minutes };
+}
