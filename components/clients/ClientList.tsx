@@ -1,18 +1,14 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useClients, useHasArchivedClients } from '@/context/clients';
 import { useText } from '@/context/text';
 
-import { Badge } from '../Badge';
 import { Chips } from '../Chips';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../fields/SearchField';
-import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
+import { ClientRow, openClient } from './ClientRow';
 import { ClientSheet } from './ClientSheet';
-
-const openClient = (id: string): void => router.navigate(`/clients/${id}`);
 
 export function ClientList(): ReactNode {
   const t = useText();
@@ -44,18 +40,7 @@ export function ClientList(): ReactNode {
             )}
           </>
         }
-        renderRow={(client) => (
-          <ListRow
-            card
-            icon="person-outline"
-            hue={client.archived ? 'slate' : undefined}
-            title={client.name}
-            detail={client.phone || client.email}
-            onPress={() => openClient(client.id)}
-          >
-            {client.archived && <Badge hue="slate" label={t('clients.archived')} />}
-          </ListRow>
-        )}
+        renderRow={(client) => <ClientRow client={client} />}
         empty={
           search ? (
             <EmptyState icon="search-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />

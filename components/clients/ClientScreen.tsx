@@ -4,11 +4,13 @@ import { setClientArchived, useClient } from '@/context/clients';
 import { useText } from '@/context/text';
 
 import { Banner } from '../Banner';
+import { LinkedDocuments } from '../billing/LinkedDocuments';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { MissingRecord } from '../MissingRecord';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
+import { ClientBalance } from './ClientBalance';
 import { ClientProjects } from './ClientProjects';
 import { ClientSheet } from './ClientSheet';
 import { ContactRows } from './ContactRows';
@@ -27,6 +29,7 @@ export function ClientScreen({ id }: { id: string }): ReactNode {
           <Button look="tinted" label={t('clients.restore')} onPress={() => setClientArchived(id, false)} />
         </Banner>
       )}
+      <ClientBalance clientId={id} />
       <ContactRows party={client} onAdd={edit} />
       {!!client.notes && (
         <Card title={t('common.notes')}>
@@ -34,6 +37,7 @@ export function ClientScreen({ id }: { id: string }): ReactNode {
         </Card>
       )}
       <ClientProjects clientId={id} />
+      <LinkedDocuments clientId={id} />
       <RetireButton client={client} />
       {editing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
     </Screen>

@@ -6,8 +6,10 @@ import { ask, reportError } from '@/context/notices';
 import { countOwned, deleteProject, setProjectStatus, type ProjectDetail } from '@/context/projects';
 import { useFormats, useText } from '@/context/text';
 
+import { LinkedDocuments } from '../billing/LinkedDocuments';
 import { Button } from '../Button';
 import { Card, RowGroup } from '../Card';
+import { openClient } from '../clients/ClientRow';
 import { StatusPicker } from '../fields/StatusPicker';
 import { frameStyles, KEYBOARD_SCROLL } from '../frame/frame-styles';
 import { goBack } from '../frame/Header';
@@ -62,7 +64,7 @@ export function ProjectOverview({ project, onEdit }: { project: ProjectDetail; o
           icon="person-outline"
           title={t('clients.client')}
           detail={project.clientName ?? t('clients.none')}
-          onPress={clientId ? () => router.navigate(`/clients/${clientId}`) : onEdit}
+          onPress={clientId ? () => openClient(clientId) : onEdit}
         />
         <ListRow
           icon="pricetag-outline"
@@ -78,6 +80,7 @@ export function ProjectOverview({ project, onEdit }: { project: ProjectDetail; o
         </Card>
       )}
       <ChangeOrders project={project} />
+      <LinkedDocuments projectId={id} />
       <ProjectLinks projectId={id} />
       <Button look="plain" danger icon="trash-outline" label={t('projects.remove.title')} onPress={remove} />
     </ScrollView>

@@ -18,11 +18,12 @@ import { SwitchRow } from '../SwitchRow';
 import { ClockField } from './ClockField';
 import { ItemSheet } from './ItemSheet';
 
+type Values = SpanForm & Pick<TimeEntry, 'rate' | 'note'>;
 type Props = { project: Project; entry?: TimeEntry; rate: Decimal; onClose(): void };
 
 export function TimeEntrySheet({ project, entry, rate, onClose }: Props): ReactNode {
   const t = useText();
-  const form = useDraftForm(`time-entry:${entry?.id ?? `new:${project.id}`}`, {
+  const form = useDraftForm<Values>(`time-entry:${entry?.id ?? `new:${project.id}`}`, {
     ...spanForm(entry),
     rate: rate === '0' ? '' : rate,
     note: entry?.note ?? '',
@@ -30,7 +31,7 @@ export function TimeEntrySheet({ project, entry, rate, onClose }: Props): ReactN
   const endsLater = useWatch({ control: form.control, name: 'endsLater' });
 
   const checkTime = (time: string): string | undefined => (isRejected(time) ? t('common.fields.retype') : undefined);
-  function checkEnd(time: string, values: SpanForm): string | undefined {
+  function checkEnd(time: string, values: Values): string | undefined {
     if (isRejected(time) || !hasValue(values.from)) return checkTime(time);
     const { start, end } = spanOf(values, entry);
     return end < start ? t('projects.time.endsBeforeStart') : undefined;

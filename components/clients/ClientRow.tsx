@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { ClientSummary } from '@/context/clients';
+import { useMoneyOwed } from '@/context/documents';
+import { useFormats, useText } from '@/context/text';
+
+import { Badge } from '../Badge';
+import { ListRow } from '../ListRow';
+
+export const openClient = (id: string): void => router.navigate(`/clients/${id}`);
+
+export function ClientRow({ client: { id, name, phone, email, archived } }: { client: ClientSummary }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const debts = useMoneyOwed({ clientId: id })?.filter(({ outstanding }) => outstanding > 0) ?? [];
+  const overdue = debts.some((debt) => debt.overdue > 0);
+  return (
+    <ListRow
+      card
+      icon="person-outline"
+      hue={archived ? 'slate' : undefined}
+      title={name}
+      detail={phone || email}
+      value={debts.map(({ outstanding, currency }) => format.money(outstanding, currency)).join(' · ')}
+      onPress={() => openClient(id)}
+    >
+      {(archived || overdue) && (
+        <>
+          {overdue && <Badge hue="red" label={t('clients.overdue')} />}
+          {archived && <Badge hue="slate" label={t('clients.archived')} />}
+        </>
+      )}
+    </ListRow>
+  );
+}
