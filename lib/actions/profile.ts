@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Reader } from '@/lib/db/database';
+import { readDeviceValue, writeDeviceValue } from '@/lib/db/device-values';
 import { documents } from '@/lib/db/schema';
 import { readSettings, writeSettings } from '@/lib/db/settings';
 import { profileChanges, type ProfileForm } from '@/lib/domain/clients/profile-form';
@@ -37,19 +38,31 @@ async function isLogoInUse(q: Reader, fileName: string): Promise<boolean> {
   return printed.length > 0;
 }
 
-/** Removes a logo's file once neither the profile nor any document names it. */
-export async function releaseLogo(db: Database, files: FileStore, fileName: string | null): Promise<void> {
-  if (fileName && !(await db.read((q) => isLogoInUse(q, fileName)))) await files.remove(fileName);
+const PAST_LOGOS = 'pastLogos';
+
+const readPastLogos = async (q: Reader): Promise<string[]> => (await readDeviceValue<string[]>(q, PAST_LOGOS)) ?? [];
+
+/** Removes the file of each past logo that neither the profile nor any document names any more. */
+export async function sweepLogos(db: Database, files: FileStore): Promise<void> {
+  for (const fileName of await db.read(readPastLogos)) {
+    if (await db.read((q) => isLogoInUse(q, fileName))) continue;
+    await files.remove(fileName);
+    await db.write(async (tx) =>
+      writeDeviceValue(tx, PAST_LOGOS, (await readPastLogos(tx.q)).filter((name) => name !== fileName)),
+    );
+  }
 }
 
 export async function replaceLogo(db: Database, files: FileStore, logoFileName: string | null): Promise<void> {
-  const { profile: before } = await db.read(readSettings);
   try {
-    await db.write(async (tx) =>
-      writeSettings(tx, { profile: { ...(await readSettings(tx.q)).profile, logoFileName } }),
-    );
-  } finally {
-    // After a failed write it is the new file that nothing names.
-    for (const fileName of [before.logoFileName, logoFileName]) await releaseLogo(db, files, fileName);
+    await db.write(async (tx) => {
+      const { profile } = await readSettings(tx.q);
+      if (profile.logoFileName) await writeDeviceValue(tx, PAST_LOGOS, [...(await readPastLogos(tx.q)), profile.logoFileName]);
+      await writeSettings(tx, { profile: { ...profile, logoFileName } });
+    });
+  } catch (error) {
+    if (logoFileName) await files.remove(logoFileName);
+    throw error;
   }
+  await sweepLogos(db, files);
 }

@@ -12,7 +12,7 @@ const visible = (text: string): string =>
 
 const digitsOf = (text: string): string => whitelist(text, '0-9');
 
-const NUMBER = /(\+\s*)?\d(?:[\s().\/-]{0,4}\d)*/;
+const NUMBER = /(\+\s*)?\d(?:[\s()./-]{0,4}\d){4,}/;
 const EXTENSION = /^[\s,;(]*(?:x|#|ext|extension|poste|ramal|durchwahl|dw)[.:\s]*(\d+)/i;
 const SHORTEST_WHOLE_NUMBER = 7;
 
@@ -33,10 +33,9 @@ export function numberToDial(phone: string): string | null {
   const written = international ? found[0].replace(/\(\s*0\s*\)/, '') : found[0];
   // A slash follows an area code in some countries, and parts two numbers in others.
   const parts = written.split('/').map(digitsOf);
-  const several =
-    parts.every((part) => part.length >= SHORTEST_WHOLE_NUMBER) && parts[1]?.length >= parts[0].length - 3;
+  const several = parts[0].length >= SHORTEST_WHOLE_NUMBER + (international ? 3 : 0);
   const digits = several ? parts[0] : parts.join('');
-  if (!isLength(digits, { min: 5, max: 17 })) return null;
+  if (!isLength(digits, { max: 17 })) return null;
   return (international ? '+' : '') + digits + (extension ? `,${extension}` : '');
 }
 

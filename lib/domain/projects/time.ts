@@ -51,7 +51,7 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Reads "9", "930", "9:30", "9.30", "14h30", "14:30 Uhr" and "2:30 p.m.". */
 export function parseClockTime(text: string): ClockTime | null {
-  const found = /^(\d{1,2})[:.,h]?(\d{2})?(?:([ap])\.?(?:m\.?)?|h|uhr)?$/i.exec(
+  const found = /^(\d{1,2})[:.h]?(\d{2})?(?:([ap])\.?(?:m\.?)?|h|uhr)?$/i.exec(
     text.replace(/(\d)\s+(?=\d)/, '$1:').replace(/\s/g, ''),
   );
   if (!found) return null;
