@@ -31,8 +31,11 @@ function Frame({ scroll = true, footer, children, ...header }: ScreenProps): Rea
   };
   return (
     <View role="main" style={[styles.root, clearance, { backgroundColor: colours.ground }]}>
-      <View style={[styles.disc, styles.upperDisc, { backgroundColor: accent.solid }]} />
-      <View style={[styles.disc, styles.lowerDisc, { backgroundColor: accent.solid }]} />
+      {/* Clipped apart from the content, which a browser would otherwise scroll sideways to a focused field. */}
+      <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <View style={[styles.disc, styles.upperDisc, { backgroundColor: accent.solid }]} />
+        <View style={[styles.disc, styles.lowerDisc, { backgroundColor: accent.solid }]} />
+      </View>
       <Header {...header} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <FieldScope>
@@ -72,8 +75,9 @@ export function Loading(): ReactNode {
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
+  backdrop: { overflow: 'hidden', pointerEvents: 'none' },
   fill: { flex: 1 },
-  disc: { position: 'absolute', borderRadius: RADIUS.pill, opacity: 0.07, pointerEvents: 'none' },
+  disc: { position: 'absolute', borderRadius: RADIUS.pill, opacity: 0.07 },
   upperDisc: { width: 240, height: 240, top: -70, right: -70 },
   lowerDisc: { width: 190, height: 190, top: 130, left: -80 },
   footer: { borderTopWidth: 1 },

@@ -10,6 +10,9 @@ const SAVE_DELAY_MS = 150;
 
 const unsaved = new Set<string>();
 let timer: ReturnType<typeof setTimeout> | undefined;
+let lastWrite: Promise<void> = Promise.resolve();
+
+export const draftsWritten = (): Promise<void> => lastWrite;
 
 export const readDraft = <T>(key: string): Partial<T> | undefined =>
   store.getState().drafts[key] as Partial<T> | undefined;
@@ -20,7 +23,7 @@ export function saveDrafts(): void {
   const keys = [...unsaved];
   unsaved.clear();
   if (keys.length === 0) return;
-  database()
+  lastWrite = database()
     .write(async (tx) => {
       for (const key of keys) await writeDraft(tx, key, readDraft(key));
     })

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { readDraft, setDraft } from './drafts';
+import { differing } from '@/lib/domain/differing';
+
+import { draftsWritten, readDraft, setDraft } from './drafts';
 import { feel } from './feel';
 
 export type DraftForm<T extends FieldValues> = UseFormReturn<T> & {
@@ -23,10 +25,8 @@ export function useDraftForm<T extends FieldValues>(key: string, saved: T): Draf
       form.subscribe({
         formState: { values: true },
         callback({ values }) {
-          const changed = Object.entries(values).filter(
-            ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name]),
-          );
-          setDraft(key, changed.length > 0 ? copyOf(Object.fromEntries(changed)) : undefined);
+          const changed = differing(original, values);
+          setDraft(key, Object.keys(changed).length > 0 ? copyOf(changed) : undefined);
         },
       }),
     [form, key, original],
@@ -51,8 +51,11 @@ export function useDraftForm<T extends FieldValues>(key: string, saved: T): Draf
         accepted = true;
       })();
       feel(accepted ? 'saved' : 'refused');
-      if (accepted) forget();
-      return accepted;
+      if (!accepted) return false;
+      forget();
+      // Closing the app right after "Saved" must not bring the form back.
+      await draftsWritten();
+      return true;
     },
   };
 }

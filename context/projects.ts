@@ -1,12 +1,13 @@
 import {
+  amendProject,
   countOnProject,
+  insertProject,
   listClientProjects,
   listOpenProjects,
   listProjects,
   OWNED,
   readProject,
   readProjectLinks,
-  writeProject,
   type ProjectDetail,
   type ProjectFilter,
   type ProjectLinks,
@@ -18,7 +19,7 @@ import { projects } from '@/lib/db/schema';
 import { database } from './database';
 import { usePagedQuery, useQuery, type Paged } from './query';
 
-export type { ProjectDetail, ProjectSummary };
+export type { ProjectDetail, ProjectSummary, ProjectValues };
 
 export const useProjects = (filter: ProjectFilter): Paged<ProjectSummary> =>
   usePagedQuery((q, limit) => listProjects(q, filter, limit), [filter]);
@@ -34,11 +35,11 @@ export const useProject = (id: string): ProjectDetail | null | undefined => useQ
 
 export const useProjectLinks = (id: string): ProjectLinks | undefined => useQuery((q) => readProjectLinks(q, id), [id]);
 
-export const saveProject = (values: ProjectValues, id?: string): Promise<string> =>
-  database().write((tx) => writeProject(tx, values, id));
+export const addProject = (values: ProjectValues): Promise<string> =>
+  database().write((tx) => insertProject(tx, values));
 
-export const setProjectStatus = (id: string, statusId: string): Promise<void> =>
-  database().write((tx) => tx.update(projects, id, { statusId }));
+export const editProject = (id: string, changes: Partial<ProjectValues>): Promise<void> =>
+  database().write((tx) => amendProject(tx, id, changes));
 
 /** What would be deleted with the project. */
 export const countOwned = (id: string): Promise<{ kind: (typeof OWNED)[number]; count: number }[]> =>

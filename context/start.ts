@@ -1,9 +1,11 @@
 import { AppState } from 'react-native';
 
+import { sweepLogos } from '@/lib/actions/profile';
 import { readDrafts } from '@/lib/db/device-values';
 import { readSettings, seedDefaults } from '@/lib/db/settings';
 import { defaultSettings } from '@/lib/domain/shop-defaults';
 import { speak } from '@/lib/i18n/text';
+import { mediaFiles } from '@/lib/platform/files';
 import { readFlags } from '@/lib/platform/flags';
 import { readRegion } from '@/lib/platform/region';
 
@@ -30,5 +32,6 @@ export async function start(): Promise<void> {
   store.dispatch(draftsLoaded(await db.read(readDrafts)));
 
   db.subscribe((tables) => void (tables.has('settings') && refreshSettings().catch(reportError)));
+  sweepLogos(db, mediaFiles).catch(console.error);
   AppState.addEventListener('change', (state) => state !== 'active' && saveDrafts());
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ask, reportError } from '@/context/notices';
-import { countOwned, deleteProject, setProjectStatus, type ProjectDetail } from '@/context/projects';
+import { countOwned, deleteProject, editProject, type ProjectDetail } from '@/context/projects';
 import { useFormats, useText } from '@/context/text';
 
 import { LinkedDocuments } from '../billing/LinkedDocuments';
@@ -57,7 +57,7 @@ export function ProjectOverview({ project, onEdit }: { project: ProjectDetail; o
         kind="project"
         label={t('common.status')}
         value={project.statusId}
-        onChange={(statusId) => void setProjectStatus(id, statusId).catch(reportError)}
+        onChange={(statusId) => void editProject(id, { statusId }).catch(reportError)}
       />
       <RowGroup>
         <ListRow

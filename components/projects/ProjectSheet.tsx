@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useDraftForm } from '@/context/form';
-import { saveProject } from '@/context/projects';
+import { addProject, editProject, type ProjectValues } from '@/context/projects';
 import { useSetting } from '@/context/settings';
 import { useStatuses } from '@/context/statuses';
 import { useText } from '@/context/text';
+import { differing } from '@/lib/domain/differing';
+import type { Entry } from '@/lib/domain/numbers/entry';
 import { fromMinor, toMinor } from '@/lib/domain/numbers/money';
 import { projectRecord, type Project } from '@/lib/domain/records/projects';
 
@@ -15,6 +17,8 @@ import { Picker } from '../fields/Picker';
 import { StatusPicker } from '../fields/StatusPicker';
 import { TextField } from '../fields/TextField';
 import { FormSheet } from '../FormSheet';
+
+type Values = Omit<ProjectValues, 'currency' | 'quotedTotal'> & { quoted: Entry };
 
 type Props = {
   project?: Project;
@@ -28,7 +32,7 @@ function ProjectForm({ project, clientId, statusId, onSaved, onClose }: Props & 
   const t = useText();
   const usualCurrency = useSetting('currency');
   const currency = project?.currency ?? usualCurrency;
-  const form = useDraftForm(`project:${project?.id ?? `new:${clientId ?? ''}`}`, {
+  const [opened] = useState<Values>({
     name: project?.name ?? '',
     clientId: project?.clientId ?? clientId ?? null,
     statusId,
@@ -36,23 +40,28 @@ function ProjectForm({ project, clientId, statusId, onSaved, onClose }: Props & 
     quoted: project?.quotedTotal ? fromMinor(project.quotedTotal, currency) : '',
     notes: project?.notes ?? '',
   });
+  const form = useDraftForm(`project:${project?.id ?? `new:${clientId ?? ''}`}`, opened);
+
+  const stored = ({ quoted, name, notes, ...rest }: Values): ProjectValues => ({
+    ...rest,
+    name: name.trim(),
+    notes: notes.trim(),
+    currency,
+    quotedTotal: toMinor(quoted || '0', currency),
+  });
+  async function save(values: Values): Promise<void> {
+    // Only what was edited is written: an accepted quote or a sync may have changed the rest meanwhile.
+    if (project) return editProject(project.id, differing(stored(opened), stored(values)));
+    const id = await addProject(stored(values));
+    onSaved?.(id);
+  }
+
   const models = projectRecord.shape.pricingModel.options.map((value) => ({
     value,
     label: t(`projects.models.${value}`),
   }));
   return (
-    <FormSheet
-      title={project ? t('projects.edit') : t('projects.new')}
-      form={form}
-      onClose={onClose}
-      onSave={async ({ quoted, ...values }) => {
-        const id = await saveProject(
-          { ...values, currency, quotedTotal: toMinor(quoted || '0', currency) },
-          project?.id,
-        );
-        onSaved?.(id);
-      }}
-    >
+    <FormSheet title={project ? t('projects.edit') : t('projects.new')} form={form} onClose={onClose} onSave={save}>
       <FormField form={form} name="name" as={TextField} label={t('common.name')} required autoFocus={!project} />
       <FormField form={form} name="clientId" as={ClientPicker} optional />
       <FormField form={form} name="statusId" as={StatusPicker} kind="project" label={t('common.status')} />

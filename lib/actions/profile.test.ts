@@ -21,7 +21,13 @@ test('saving leaves alone a counter that moved while the form was open', async (
   const db = await freshDatabase();
   const opened = profileForm(await db.read(readSettings));
   await addQuote(db);
-  const typed = { name: ' Cedar Bench ', secondTaxName: 'PST', secondTaxRate: '7', quotePrefix: 'E-', invoiceNext: '0318' };
+  const typed = {
+    name: ' Cedar Bench ',
+    secondTaxName: 'PST',
+    secondTaxRate: '7',
+    quotePrefix: 'E-',
+    invoiceNext: '0318',
+  };
   await writeProfile(db, opened, { ...opened, ...typed });
   const { profile, quoteNumbering, invoiceNumbering } = await db.read(readSettings);
   expect(businessProfile.parse(profile)).toMatchObject({ name: 'Cedar Bench', taxes: [{ name: 'PST', rate: '7' }] });

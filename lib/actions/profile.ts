@@ -48,7 +48,11 @@ export async function sweepLogos(db: Database, files: FileStore): Promise<void> 
     if (await db.read((q) => isLogoInUse(q, fileName))) continue;
     await files.remove(fileName);
     await db.write(async (tx) =>
-      writeDeviceValue(tx, PAST_LOGOS, (await readPastLogos(tx.q)).filter((name) => name !== fileName)),
+      writeDeviceValue(
+        tx,
+        PAST_LOGOS,
+        (await readPastLogos(tx.q)).filter((name) => name !== fileName),
+      ),
     );
   }
 }
@@ -57,7 +61,8 @@ export async function replaceLogo(db: Database, files: FileStore, logoFileName: 
   try {
     await db.write(async (tx) => {
       const { profile } = await readSettings(tx.q);
-      if (profile.logoFileName) await writeDeviceValue(tx, PAST_LOGOS, [...(await readPastLogos(tx.q)), profile.logoFileName]);
+      if (profile.logoFileName)
+        await writeDeviceValue(tx, PAST_LOGOS, [...(await readPastLogos(tx.q)), profile.logoFileName]);
       await writeSettings(tx, { profile: { ...profile, logoFileName } });
     });
   } catch (error) {

@@ -5,11 +5,17 @@ import { freshDatabase } from '@/test/database';
 
 import { listClientChoices, listClients, removeClient, writeClient } from './clients';
 import { amendChangeOrder, insertChangeOrder, writeExpense } from './project-items';
-import { listOpenProjects, listProjects, readProject, writeProject } from './projects';
+import { listOpenProjects, listProjects, readProject, insertProject } from './projects';
 import { findRecord } from './querying';
 import { changeOrders, clients, documents, inventoryItems, expenses, projects } from './schema';
 import { readSettings, writeSettings } from './settings';
-import { beginRunningEntry, endRunningEntry, listFinishedEntries, listRunningEntries, writeTimeEntry } from './time-entries';
+import {
+  beginRunningEntry,
+  endRunningEntry,
+  listFinishedEntries,
+  listRunningEntries,
+  writeTimeEntry,
+} from './time-entries';
 
 const MINUTE = 60_000;
 let db, clock, clientId, projectId;
@@ -17,10 +23,21 @@ let db, clock, clientId, projectId;
 const addClient = (name) => db.write((tx) => writeClient(tx, { name, address: '', email: '', phone: '', notes: '' }));
 const addProject = (name, rest = {}) =>
   db.write((tx) =>
-    writeProject(tx, { name, clientId, statusId: 'quote', pricingModel: 'fixed', currency: 'USD', quotedTotal: 100_000, notes: '', ...rest }),
+    insertProject(tx, {
+      name,
+      clientId,
+      statusId: 'quote',
+      pricingModel: 'fixed',
+      currency: 'USD',
+      quotedTotal: 100_000,
+      notes: '',
+      ...rest,
+    }),
   );
 const addOrder = (priceDelta, approved = true) =>
-  db.write((tx) => insertChangeOrder(tx, projectId, { date: '2027-03-01', description: 'Doors', priceDelta, taxable: true, approved }));
+  db.write((tx) =>
+    insertChangeOrder(tx, projectId, { date: '2027-03-01', description: 'Doors', priceDelta, taxable: true, approved }),
+  );
 const addInvoice = () =>
   db.write(async (tx) =>
     createDocument(tx, {
@@ -42,11 +59,26 @@ beforeEach(async () => {
 test('totals count approved changes, and labour rounded entry by entry', async () => {
   await Promise.all([addOrder(38_500), addOrder(-12_050), addOrder(99_900, false)]);
   await db.write(async (tx) => {
-    for (const start of [0, 1, 2]) await writeTimeEntry(tx, { projectId, start, end: start + 75 * MINUTE, rate: '72.5', note: '' });
-    await writeExpense(tx, { projectId, date: '2027-03-01', description: 'Oak', amount: 75_927, inventoryItemId: null });
+    for (const start of [0, 1, 2])
+      await writeTimeEntry(tx, { projectId, start, end: start + 75 * MINUTE, rate: '72.5', note: '' });
+    await writeExpense(tx, {
+      projectId,
+      date: '2027-03-01',
+      description: 'Oak',
+      amount: 75_927,
+      inventoryItemId: null,
+    });
   });
   const { totals } = await db.read((q) => readProject(q, projectId));
-  expect(totals).toEqual({ quoted: 100_000, changes: 26_450, total: 126_450, labour: 27_189, expenses: 75_927, left: 23_334, minutes: 225 });
+  expect(totals).toEqual({
+    quoted: 100_000,
+    changes: 26_450,
+    total: 126_450,
+    labour: 27_189,
+    expenses: 75_927,
+    left: 23_334,
+    minutes: 225,
+  });
   expect(await db.read((q) => listOpenProjects(q, 5))).toMatchObject([{ total: 126_450, clientName: 'Café Érable' }]);
 });
 
@@ -72,17 +104,29 @@ test('one timer runs at a time, at a rate in the project’s currency, and never
   clock -= 60 * MINUTE;
   await db.write((tx) => endRunningEntry(tx, running.id));
   expect(await db.read((q) => listFinishedEntries(q, inYen, 5))).toMatchObject([{ end: running.start, rate: '0' }]);
-  await expect(db.write((tx) => writeTimeEntry(tx, { projectId, start: 2, end: 1, rate: '0', note: '' }))).rejects.toThrow('endsBeforeStart');
+  await expect(
+    db.write((tx) => writeTimeEntry(tx, { projectId, start: 2, end: 1, rate: '0', note: '' })),
+  ).rejects.toThrow('endsBeforeStart');
 });
 
 test('an expense keeps the name of an item that is deleted', async () => {
   await db.write(async (tx) => {
-    const item = { category: 'hardware', name: 'Hinges', qty: '4', unit: '', minQty: null, location: '', customValues: {} };
+    const item = {
+      category: 'hardware',
+      name: 'Hinges',
+      qty: '4',
+      unit: '',
+      minQty: null,
+      location: '',
+      customValues: {},
+    };
     const inventoryItemId = await tx.put(inventoryItems, { ...item, lowStockNotified: false, searchKey: 'hinges' });
     await writeExpense(tx, { projectId, date: '2027-03-01', description: ' ', amount: 1200, inventoryItemId });
     await tx.remove(inventoryItems, inventoryItemId);
   });
-  expect(await db.read((q) => q.select().from(expenses))).toMatchObject([{ description: 'Hinges', inventoryItemId: null }]);
+  expect(await db.read((q) => q.select().from(expenses))).toMatchObject([
+    { description: 'Hinges', inventoryItemId: null },
+  ]);
 });
 
 test('projects are listed by status and found by their client', async () => {

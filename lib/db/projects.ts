@@ -4,10 +4,11 @@ import type { Minor } from '@/lib/domain/numbers/money';
 import { projectTotals, type ProjectTotals } from '@/lib/domain/projects/totals';
 import type { Project } from '@/lib/domain/records/projects';
 import type { Status } from '@/lib/domain/records/shop';
+import { Refusal } from '@/lib/domain/refusal';
 import { matchesSearch } from '@/lib/domain/text';
 
 import type { Reader } from './database';
-import { findRecord, requireRecord } from './querying';
+import { findRecord } from './querying';
 import * as schema from './schema';
 import type { Writer } from './writer';
 
@@ -114,12 +115,14 @@ export async function readProjectLinks(q: Reader, id: string): Promise<ProjectLi
 
 export type ProjectValues = Omit<Project, 'id' | 'stamp' | 'createdAt'>;
 
-export async function writeProject(tx: Writer, values: ProjectValues, id?: string): Promise<string> {
-  await requireRecord(tx.q, statuses, values.statusId);
-  // A draft can outlive the client that it names; the form then shows no client.
-  const client = values.clientId ? await findRecord(tx.q, clients, values.clientId) : null;
-  const project = { ...values, name: values.name.trim(), notes: values.notes.trim(), clientId: client?.id ?? null };
-  if (!id) return tx.put(projects, { ...project, createdAt: tx.device.now() });
-  await tx.update(projects, id, project);
-  return id;
+// A draft can outlive the client or the status that it names. The form then shows none.
+async function checked<T extends Partial<ProjectValues>>(q: Reader, values: T): Promise<T> {
+  if (values.statusId && !(await findRecord(q, statuses, values.statusId))) throw new Refusal('projects.statusGone');
+  return values.clientId && !(await findRecord(q, clients, values.clientId)) ? { ...values, clientId: null } : values;
 }
+
+export const insertProject = async (tx: Writer, values: ProjectValues): Promise<string> =>
+  tx.put(projects, { ...(await checked(tx.q, values)), createdAt: tx.device.now() });
+
+export const amendProject = async (tx: Writer, id: string, changes: Partial<ProjectValues>): Promise<void> =>
+  tx.update(projects, id, await checked(tx.q, changes));

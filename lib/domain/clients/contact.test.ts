@@ -26,6 +26,11 @@ test.each([
 
 test('an email is taken as it is pasted, and stays one address in its link', () => {
   expect(bareEmail(' Oak Street Café <hello@example.com> ')).toBe('hello@example.com');
-  expect(['mailto:a+b@example.com', 'büro@example.de', 'a@example', 'a b@example.com'].map(isMailable)).toEqual([true, true, false, false]);
+  expect(['mailto:a+b@example.com', 'büro@example.de', 'a@example', 'a b@example.com'].map(isMailable)).toEqual([
+    true,
+    true,
+    false,
+    false,
+  ]);
   expect(mailLink('a?cc=b&c@example.com')).toBe('mailto:a%3Fcc%3Db%26c@example.com');
 });

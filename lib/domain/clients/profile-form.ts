@@ -1,3 +1,4 @@
+import { differing } from '../differing';
 import type { Entry } from '../numbers/entry';
 import type { BusinessProfile, Settings } from '../records/settings';
 import { tidyParty } from './contact';
@@ -50,11 +51,6 @@ function settingsFrom(form: ProfileForm, logoFileName: string | null): ProfileSe
     quoteNumbering: { prefix: form.quotePrefix.trimStart(), next: form.quoteNext.trim() },
   };
 }
-
-const differing = <T extends object>(before: T, after: T): Partial<T> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(before[key as keyof T])),
-  ) as Partial<T>;
 
 /**
  * The settings to write: what the user changed in the form, laid over what is stored now. A counter that moved while
