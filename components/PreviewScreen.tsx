@@ -10,13 +10,15 @@ import { Button } from './Button';
 import { Split } from './Layout';
 import { Screen } from './Screen';
 
+type Props = { page: PrintPage; hue?: Hue; onShared?(): void };
+
 /** A page as it will be printed, with Print and Share. */
-export function PreviewScreen({ page, hue }: { page: PrintPage; hue?: Hue }): ReactNode {
+export function PreviewScreen({ page, hue, onShared }: Props): ReactNode {
   const t = useText();
   const footer = (
     <Split>
       <Button look="tinted" icon="print-outline" label={t('common.print')} onPress={() => print(page)} />
-      <Button icon="share-outline" label={t('common.sharePdf')} onPress={() => sharePdf(page)} />
+      <Button icon="share-outline" label={t('common.sharePdf')} onPress={() => sharePdf(page).then(onShared)} />
     </Split>
   );
   return (

@@ -17,6 +17,7 @@ import {
 } from '@/lib/db/documents-export';
 import {
   listDocuments,
+  listPaymentTargets,
   sumMoneyOwed,
   type DocumentRow,
   type DocumentScope,
@@ -50,6 +51,9 @@ export function useMoneyOwed(scope: DocumentScope = {}): MoneyOwed[] | undefined
 
 export const useDocument = (id: string): DocumentView | null | undefined =>
   useQuery((q) => readDocumentView(q, id), [id]);
+
+export const usePaymentTargets = (from: DocumentView, amount: number): DocumentRow[] | undefined =>
+  useQuery((q) => listPaymentTargets(q, from, amount), [from.id, amount]);
 
 export const usePastLines = (currency: string): LineItem[] | undefined =>
   useQuery((q) => listPastLines(q, currency), [currency]);

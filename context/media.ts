@@ -1,16 +1,27 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { useEffect, useState } from 'react';
 
-import { mediaUri } from '@/lib/platform/files';
+import { mediaFiles, mediaUri } from '@/lib/platform/files';
 
-/** null while it loads, and when the file is not on this device. */
-export function useMediaUri(fileName: string | null): string | null {
-  const [found, setFound] = useState<{ fileName: string; uri: string } | null>(null);
+/** undefined while it loads, and null when the file is not on this device. */
+function useAddress(fileName: string | null, load: (name: string) => Promise<string>): string | null | undefined {
+  const [found, setFound] = useState<{ fileName: string; uri: string | null } | null>(null);
   useEffect(() => {
     if (fileName)
-      mediaUri(fileName).then(
+      load(fileName).then(
         (uri) => setFound({ fileName, uri }),
-        () => setFound(null),
+        () => setFound({ fileName, uri: null }),
       );
-  }, [fileName]);
-  return found?.fileName === fileName ? found.uri : null;
+  }, [fileName, load]);
+  if (!fileName) return null;
+  return found?.fileName === fileName ? found.uri : undefined;
 }
+
+/** null while it loads, and when the file is not on this device. */
+export const useMediaUri = (fileName: string | null): string | null => useAddress(fileName, mediaUri) ?? null;
+
+const embed = async (name: string): Promise<string> =>
+  `data:image/${name.endsWith('.png') ? 'png' : 'jpeg'};base64,${toBase64(await mediaFiles.read(name))}`;
+
+/** An image for a printed page, where iOS drops links to local files. undefined while it loads. */
+export const useEmbeddedImage = (fileName: string | null): string | null | undefined => useAddress(fileName, embed);

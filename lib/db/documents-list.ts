@@ -1,6 +1,6 @@
-import { and, desc, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, lt, ne, not, sql, type SQL } from 'drizzle-orm';
 
-import type { DocumentFilter, Standing } from '@/lib/domain/billing/status';
+import { balanceOf, takesPayments, type DocumentFilter, type Standing } from '@/lib/domain/billing/status';
 import type { CalendarDate } from '@/lib/domain/calendar';
 import type { Minor } from '@/lib/domain/numbers/money';
 import type { BillingDocument } from '@/lib/domain/records/billing';
@@ -21,6 +21,24 @@ export const SHARES_NUMBER =
   sql`(select count(*) > 1 from "documents" twin where twin.kind = documents.kind and twin.number = documents.number)`.mapWith(
     Boolean,
   );
+
+const { id, kind, number, stage, voidedAt, issueDate, dueDate, currency, total } = documents;
+const clientName = sql<string>`(select name from "clients" where id = documents.clientId)`;
+const ROW = {
+  id,
+  kind,
+  number,
+  stage,
+  voidedAt,
+  issueDate,
+  dueDate,
+  currency,
+  total,
+  clientName,
+  paid: PAID,
+  sharesNumber: SHARES_NUMBER,
+};
+export const NEWEST_FIRST = [desc(issueDate), desc(documents.createdAt)];
 
 const LIVE_INVOICE = and(eq(documents.stage, 'issued'), isNull(documents.voidedAt));
 const OWED = and(LIVE_INVOICE, lt(PAID, documents.total));
@@ -57,35 +75,39 @@ const inScope = ({ clientId, projectId }: DocumentScope): SQL | undefined =>
 const hasWord = (word: string): SQL =>
   sql`(instr(${documents.searchKey}, ${word}) > 0 or +${documents.clientId} in (select id from "clients" where instr(searchKey, ${word}) > 0))`;
 
-/** Newest first. */
 export function listDocuments(
   q: Reader,
   { filter = 'all', search = '', today, ...scope }: DocumentSearch,
   limit: number,
 ): Promise<DocumentRow[]> {
-  const { id, kind, number, stage, voidedAt, issueDate, dueDate, currency, total } = documents;
-  const clientName = sql<string>`(select name from "clients" where id = documents.clientId)`;
   // The plus keeps SQLite on the index that is already in order, where it would otherwise pick one and then sort.
   const wanted = sql`+(${and(matchesFilter(filter, today), ...searchWords(search).map(hasWord)) ?? sql`1`})`;
   return q
-    .select({
-      id,
-      kind,
-      number,
-      stage,
-      voidedAt,
-      issueDate,
-      dueDate,
-      currency,
-      total,
-      clientName,
-      paid: PAID,
-      sharesNumber: SHARES_NUMBER,
-    })
+    .select(ROW)
     .from(documents)
     .where(and(inScope(scope), wanted))
-    .orderBy(desc(issueDate), desc(documents.createdAt))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
+}
+
+type PaymentSource = Pick<BillingDocument, 'id' | 'clientId' | 'currency'>;
+
+const INVOICED = sql`exists (select 1 from "documents" made where made.sourceQuoteId = documents.id and +made.stage = 'issued' and made.voidedAt is null)`;
+
+/** The client's other documents that have room for a payment. */
+export async function listPaymentTargets(q: Reader, from: PaymentSource, amount: Minor): Promise<DocumentRow[]> {
+  const others = and(
+    inScope({ clientId: from.clientId }),
+    ne(documents.id, from.id),
+    eq(documents.currency, from.currency),
+    not(INVOICED),
+  );
+  const rows = await q
+    .select(ROW)
+    .from(documents)
+    .where(others)
+    .orderBy(...NEWEST_FIRST);
+  return rows.filter((row) => takesPayments(row) && row.stage !== 'declined' && balanceOf(row) >= amount);
 }
 
 export type MoneyOwed = { currency: string; outstanding: Minor; overdue: Minor; paid: Minor };

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { partyOf, sellerOf } from '@/lib/domain/billing/content';
 import { distinctLines } from '@/lib/domain/billing/lines';
@@ -8,7 +8,7 @@ import type { BillingDocument, LineItem, Payment } from '@/lib/domain/records/bi
 import type { ChangeOrder } from '@/lib/domain/records/projects';
 
 import type { Reader } from './database';
-import { SHARES_NUMBER } from './documents-list';
+import { NEWEST_FIRST, SHARES_NUMBER } from './documents-list';
 import { listPayments } from './payments';
 import { findRecord, requireRecord } from './querying';
 import { changeOrders, clients, documents, projects } from './schema';
@@ -31,6 +31,24 @@ export async function findInvoiceOf(q: Reader, quoteId: string): Promise<Documen
     .from(documents)
     .where(eq(documents.sourceQuoteId, quoteId));
   return made.find(({ stage, voidedAt }) => stage === 'issued' && voidedAt === null) ?? null;
+}
+
+type Version = Pick<BillingDocument, 'id' | 'number' | 'stage' | 'sourceQuoteId'>;
+
+/** The client's quotes that are linked to this one by revisions, in either direction. */
+export async function listOtherVersions(q: Reader, quote: BillingDocument): Promise<Version[]> {
+  const ofClient = await q
+    .select({ ...LINK, stage: documents.stage, sourceQuoteId: documents.sourceQuoteId })
+    .from(documents)
+    .where(and(eq(documents.clientId, quote.clientId), ne(documents.id, quote.id), sql`+${documents.kind} = 'quote'`));
+  const versions = new Set<Version>([quote]);
+  // A set's loop also visits what is added to it on the way.
+  for (const known of versions) {
+    ofClient
+      .filter(({ id, sourceQuoteId }) => id === known.sourceQuoteId || sourceQuoteId === known.id)
+      .forEach((linked) => versions.add(linked));
+  }
+  return [...versions].slice(1);
 }
 
 export type DocumentView = BillingDocument &
@@ -99,7 +117,7 @@ export async function listPastLines(q: Reader, currency: string): Promise<LineIt
     .select({ lines: documents.lines })
     .from(documents)
     .where(eq(documents.currency, currency))
-    .orderBy(desc(documents.issueDate), desc(documents.createdAt))
+    .orderBy(...NEWEST_FIRST)
     .limit(REMEMBERED_DOCUMENTS);
   return distinctLines(latest.flatMap(({ lines }) => lines));
 }

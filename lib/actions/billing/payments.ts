@@ -3,7 +3,7 @@ import { paidOn } from '@/lib/db/payments';
 import { findRecord, requireRecord } from '@/lib/db/querying';
 import { documents, payments } from '@/lib/db/schema';
 import type { Writer } from '@/lib/db/writer';
-import { balanceOf, mostPayable } from '@/lib/domain/billing/status';
+import { balanceOf, mostPayable, takesPayments } from '@/lib/domain/billing/status';
 import type { Payment } from '@/lib/domain/records/billing';
 import type { Unsaved } from '@/lib/domain/records/fields';
 import { Refusal } from '@/lib/domain/refusal';
@@ -17,8 +17,8 @@ export async function savePayment(tx: Writer, payment: Unsaved<Payment> & { id?:
   const corrected = before?.documentId === document.id ? before : null;
   if (payment.amount <= 0) throw new Refusal('common.fields.positive');
   if (!corrected) {
-    if (document.voidedAt !== null) throw new Refusal('billing.errors.isVoid');
-    if (document.kind === 'invoice' && document.stage === 'draft') throw new Refusal('billing.errors.notIssued');
+    if (!takesPayments(document))
+      throw new Refusal(document.voidedAt === null ? 'billing.errors.notIssued' : 'billing.errors.isVoid');
     if (await findInvoiceOf(tx.q, document.id)) throw new Refusal('billing.errors.invoiced');
     if (document.kind === 'quote') await setQuoteStage(tx, document.id, 'accepted');
   }

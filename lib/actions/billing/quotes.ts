@@ -1,6 +1,6 @@
-import { findInvoiceOf } from '@/lib/db/documents';
+import { findInvoiceOf, listOtherVersions } from '@/lib/db/documents';
 import { changeDocument } from '@/lib/db/documents-store';
-import { findRecord, requireRecord } from '@/lib/db/querying';
+import { requireRecord } from '@/lib/db/querying';
 import { documents } from '@/lib/db/schema';
 import { readSettings } from '@/lib/db/settings';
 import type { Writer } from '@/lib/db/writer';
@@ -14,16 +14,12 @@ import { createDocument } from './documents';
 import { addChosenOrders, issueInvoice } from './invoices';
 import { transferPayments } from './transfer';
 
-/** An accepted revision takes the place of the quotes before it, so a job is neither counted nor paid for twice. */
-async function supersedeEarlier(tx: Writer, revision: BillingDocument): Promise<void> {
-  const seen = new Set([revision.id]);
-  for (let id = revision.sourceQuoteId; id && !seen.has(id);) {
-    seen.add(id);
-    const earlier = await findRecord(tx.q, documents, id);
-    if (earlier?.clientId !== revision.clientId || (await findInvoiceOf(tx.q, id))) return;
-    await transferPayments(tx, id, revision.id);
-    if (earlier.stage !== 'declined') await changeDocument(tx, id, { stage: 'declined' });
-    id = earlier.sourceQuoteId;
+/** The accepted version takes the place of the others, so a job is neither counted nor billed twice. */
+async function supersedeOthers(tx: Writer, quote: BillingDocument): Promise<void> {
+  for (const { id, number, stage } of await listOtherVersions(tx.q, quote)) {
+    if (await findInvoiceOf(tx.q, id)) throw new Refusal('billing.errors.versionInvoiced', { number: number ?? '' });
+    await transferPayments(tx, id, quote.id);
+    if (stage !== 'declined') await changeDocument(tx, id, { stage: 'declined' });
   }
 }
 
@@ -32,7 +28,7 @@ export async function setQuoteStage(tx: Writer, id: string, stage: QuoteStage): 
   if (quote.stage === stage) return;
   if (stage !== 'accepted' && (await findInvoiceOf(tx.q, id))) throw new Refusal('billing.errors.invoiced');
   await changeDocument(tx, id, { stage });
-  if (stage === 'accepted') await supersedeEarlier(tx, quote);
+  if (stage === 'accepted') await supersedeOthers(tx, quote);
 }
 
 /** Accepts a quote and issues its invoice, with the deposit. A quote that has its invoice gives that one again. */

@@ -54,3 +54,7 @@ export function flagsOf(standing: Standing, today: CalendarDate): DocumentFlag[]
 
 /** The most that a payment may be. One that is being corrected may always stay as it was. */
 export const mostPayable = (balance: Minor, corrected: Minor = 0): Minor => Math.max(balance, 0) + corrected;
+
+/** A quote takes a deposit at any stage, and an invoice takes payments between being issued and voided. */
+export const takesPayments = ({ kind, stage, voidedAt }: Pick<Standing, 'kind' | 'stage' | 'voidedAt'>): boolean =>
+  voidedAt === null && (kind === 'quote' || stage === 'issued');

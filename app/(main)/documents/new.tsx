@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EditorScreen } from '@/components/billing/editor/EditorScreen';
+import type { EditorTask } from '@/context/document-editor';
+
+export default function DocumentEditorRoute(): ReactNode {
+  const { kind, ...task } = useLocalSearchParams<Partial<EditorTask>>();
+  return <EditorScreen task={{ ...task, kind: kind === 'invoice' ? kind : 'quote' }} />;
+}

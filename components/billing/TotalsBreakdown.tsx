@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { useFormats, useText } from '@/context/text';
+import { totalsOf, type Priced } from '@/lib/domain/billing/totals';
+
+import { Divider } from '../Card';
+import { FigureLine } from '../FigureLine';
+import { Column } from '../Layout';
+import { portionLabel, stepsToTotal } from './wording';
+
+export function TotalsBreakdown({ priced }: { priced: Priced }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const totals = totalsOf(priced);
+  const steps = stepsToTotal(priced, totals, { t, format });
+  const money = (amount: number): string => format.money(amount, priced.currency);
+  return (
+    <Column gap="sm" testID="totals">
+      {steps.map(({ label, amount }, index) => (
+        <FigureLine key={index} label={label} value={money(amount)} />
+      ))}
+      {steps.length > 0 && <Divider />}
+      <FigureLine total label={t('common.total')} value={money(totals.total)} tone="accent" testID="total" />
+      {priced.deposit && (
+        <FigureLine label={portionLabel(t('billing.deposit'), priced.deposit, format)} value={money(totals.deposit)} />
+      )}
+    </Column>
+  );
+}

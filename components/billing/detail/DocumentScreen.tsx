@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { setQuoteStage, useDocument, type DocumentView } from '@/context/documents';
+import { useText } from '@/context/text';
+import { QUOTE_STAGES } from '@/lib/domain/billing/status';
+
+import { Button } from '../../Button';
+import { Card, RowGroup, Section } from '../../Card';
+import { Segmented } from '../../Chips';
+import { MissingRecord } from '../../MissingRecord';
+import { Screen } from '../../Screen';
+import { Text } from '../../Text';
+import { KIND_LOOKS } from '../DocumentListRow';
+import { LineRow } from '../LineRow';
+import { TotalsBreakdown } from '../TotalsBreakdown';
+import { titleOf } from '../wording';
+import { DocumentLinks } from './DocumentLinks';
+import { DocumentMenu } from './DocumentMenu';
+import { DocumentNotices } from './DocumentNotices';
+import { Headline } from './Headline';
+import { NextStep } from './NextStep';
+import { PaymentsSection } from './PaymentsSection';
+
+export function DocumentScreen({ id }: { id: string }): ReactNode {
+  const t = useText();
+  const document = useDocument(id);
+  return document ? (
+    <Loaded document={document} />
+  ) : (
+    <MissingRecord title={t('billing.list.title')} record={document} />
+  );
+}
+
+function Loaded({ document }: { document: DocumentView }): ReactNode {
+  const t = useText();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { id, kind, stage } = document;
+  const texts = [
+    { title: t('common.notes'), text: document.notes },
+    { title: t('billing.terms'), text: document.terms },
+  ].filter(({ text }) => text);
+  return (
+    <Screen
+      title={titleOf(document, t)}
+      hue={KIND_LOOKS[kind].hue}
+      action={{ icon: 'ellipsis-horizontal', label: t('common.more'), onPress: () => setMenuOpen(true) }}
+      footer={
+        <NextStep document={document}>
+          <Button
+            look="tinted"
+            icon="share-outline"
+            label={t('billing.pdf.open')}
+            onPress={() => router.navigate(`/documents/${id}/preview`)}
+          />
+        </NextStep>
+      }
+    >
+      <Headline document={document} />
+      {stage !== 'issued' && kind === 'quote' && !document.invoice && (
+        <Segmented
+          label={t('common.status')}
+          options={QUOTE_STAGES.map((value) => ({ value, label: t(`billing.status.${value}`) }))}
+          value={stage}
+          onChange={(next) => setQuoteStage(id, next)}
+        />
+      )}
+      <DocumentNotices document={document} />
+      <DocumentLinks document={document} />
+      <PaymentsSection document={document} />
+      <Section title={t('billing.line.title')}>
+        <RowGroup>
+          {document.lines.map((line) => (
+            <LineRow key={line.id} line={line} of={document} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Card>
+        <TotalsBreakdown priced={document} />
+      </Card>
+      {texts.map(({ title, text }) => (
+        <Card key={title} title={title}>
+          <Text type="small">{text}</Text>
+        </Card>
+      ))}
+      {menuOpen && <DocumentMenu document={document} onClose={() => setMenuOpen(false)} />}
+    </Screen>
+  );
+}

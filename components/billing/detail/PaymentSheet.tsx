@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { removePayment, savePayment, type DocumentView } from '@/context/documents';
+import { useDraftForm } from '@/context/form';
+import { ask } from '@/context/notices';
+import { useFormats, useText } from '@/context/text';
+import { isUsualMethod, PAYMENT_METHODS } from '@/lib/domain/billing/payment-methods';
+import { balanceOf, mostPayable } from '@/lib/domain/billing/status';
+import { totalsOf } from '@/lib/domain/billing/totals';
+import { today } from '@/lib/domain/calendar';
+import { hasValue } from '@/lib/domain/numbers/entry';
+import { fromMinor, toMinor } from '@/lib/domain/numbers/money';
+import type { Payment } from '@/lib/domain/records/billing';
+
+import { Button } from '../../Button';
+import { Chips } from '../../Chips';
+import { DateField } from '../../fields/DateField';
+import { FormField } from '../../fields/FormField';
+import { MoneyField } from '../../fields/NumberField';
+import { TextField } from '../../fields/TextField';
+import { FormSheet } from '../../FormSheet';
+import { MovePayment } from './MovePayment';
+
+type Props = { document: DocumentView; payment: Payment | null; onClose(): void };
+
+/** What is left of the deposit on a quote, and the whole balance on an invoice. */
+const expected = (document: DocumentView): number =>
+  document.kind === 'quote' ? totalsOf(document).deposit - document.paid : balanceOf(document);
+
+export function PaymentSheet({ document, payment, onClose }: Props): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const { currency } = document;
+  const start = payment ?? {
+    amount: expected(document),
+    date: today(),
+    method: document.payments.at(-1)?.method ?? 'transfer',
+  };
+  const form = useDraftForm(`payment:${payment?.id ?? document.id}`, {
+    amount: start.amount > 0 ? fromMinor(start.amount, currency) : '',
+    date: start.date,
+    method: start.method,
+  });
+  const [amount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
+  const most = mostPayable(balanceOf(document), payment?.amount);
+  const exact = format.money(most, currency);
+
+  function checkAmount(typed: string): string | undefined {
+    const excess = toMinor(typed, currency) - most;
+    if (excess <= 0) return undefined;
+    return t(most > 0 ? 'billing.payment.over' : 'billing.payment.settled', {
+      excess: format.money(excess, currency),
+      balance: exact,
+    });
+  }
+
+  async function remove(id: string): Promise<void> {
+    const question = {
+      title: t('billing.payment.remove'),
+      message: t('billing.payment.removeHint'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
+    if (!(await ask(question))) return;
+    await removePayment(id);
+    onClose();
+  }
+
+  const methods = [...PAYMENT_METHODS, 'other' as const].map((value) => ({
+    value,
+    label: t(`billing.method.${value}`),
+  }));
+  return (
+    <FormSheet
+      title={t(payment ? 'billing.payment.edit' : 'billing.payment.record')}
+      form={form}
+      onSave={(values) =>
+        savePayment({
+          id: payment?.id,
+          documentId: document.id,
+          date: values.date,
+          method: values.method.trim(),
+          amount: toMinor(values.amount, currency),
+        })
+      }
+      onDelete={payment ? () => remove(payment.id) : undefined}
+      onClose={onClose}
+    >
+      <FormField
+        form={form}
+        name="amount"
+        as={MoneyField}
+        required
+        allow="positive"
+        currency={currency}
+        label={t('common.amount')}
+        check={checkAmount}
+      />
+      {most > 0 && hasValue(amount) && checkAmount(amount) && (
+        <Button
+          look="tinted"
+          label={t('billing.payment.useBalance', { balance: exact })}
+          onPress={() => form.setValue('amount', fromMinor(most, currency), { shouldValidate: true })}
+        />
+      )}
+      <FormField form={form} name="date" as={DateField} label={t('common.date')} />
+      <Chips
+        label={t('billing.payment.method')}
+        options={methods}
+        value={isUsualMethod(method) ? method : 'other'}
+        onChange={(next) => form.setValue('method', next === 'other' ? '' : next)}
+      />
+      {!isUsualMethod(method) && (
+        <FormField form={form} name="method" as={TextField} label={t('billing.payment.method')} />
+      )}
+      {payment && <MovePayment document={document} payment={payment} onMoved={onClose} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+
+import type { DocumentView } from '@/context/documents';
+import { useFormats, useText } from '@/context/text';
+import { takesPayments } from '@/lib/domain/billing/status';
+import type { Payment } from '@/lib/domain/records/billing';
+
+import { Button } from '../../Button';
+import { RowGroup, Section } from '../../Card';
+import { ListRow } from '../../ListRow';
+import { methodName } from '../wording';
+import { PaymentSheet } from './PaymentSheet';
+
+export function PaymentsSection({ document }: { document: DocumentView }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const [open, setOpen] = useState<Payment | 'new' | null>(null);
+  const { payments, kind } = document;
+  const mayAdd = takesPayments(document) && !document.invoice;
+  const sheet = open && (
+    <PaymentSheet document={document} payment={open === 'new' ? null : open} onClose={() => setOpen(null)} />
+  );
+  const add = (): void => setOpen('new');
+  return (
+    <>
+      {payments.length === 0 && mayAdd && kind === 'quote' && (
+        <Button look="tinted" icon="cash-outline" label={t('billing.payment.deposit')} onPress={add} />
+      )}
+      {payments.length > 0 && (
+        <Section
+          title={t('billing.payment.title')}
+          action={mayAdd && <Button look="plain" icon="add" label={t('billing.payment.add')} onPress={add} />}
+        >
+          <RowGroup>
+            {payments.map((payment) => (
+              <ListRow
+                key={payment.id}
+                testID="payment"
+                icon="cash-outline"
+                hue="green"
+                title={format.date(payment.date)}
+                detail={methodName(payment.method, t)}
+                value={format.money(payment.amount, document.currency)}
+                onPress={() => setOpen(payment)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {sheet}
+    </>
+  );
+}

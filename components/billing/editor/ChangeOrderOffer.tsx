@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { useUnbilledChangeOrders } from '@/context/documents';
+import { useFormats, useText } from '@/context/text';
+import { withChangeOrders } from '@/lib/domain/billing/content';
+import { formOf } from '@/lib/domain/billing/form';
+import type { ChangeOrder } from '@/lib/domain/records/projects';
+
+import { IconButton } from '../../Button';
+import { RowGroup, Section } from '../../Card';
+import { ListRow } from '../../ListRow';
+import { useContent, type EditorPart } from './use-content';
+
+/** The project's approved change orders that are on no invoice, each one tap from being a line. */
+export function ChangeOrderOffer({ form, invoiceId }: EditorPart & { invoiceId?: string }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const content = useContent(form);
+  const unbilled = useUnbilledChangeOrders({ ...content, invoiceId }) ?? [];
+  const offered = unbilled.filter((order) => !content.lines.some(({ id }) => id === order.id));
+  if (offered.length === 0) return null;
+
+  function add(order: ChangeOrder): void {
+    const billed = formOf(withChangeOrders(content, [order]));
+    for (const name of ['lines', 'discountKind', 'discount'] as const) form.setValue(name, billed[name]);
+  }
+
+  return (
+    <Section title={t('billing.changes.title')}>
+      <RowGroup>
+        {offered.map((order) => (
+          <ListRow
+            key={order.id}
+            title={order.description}
+            value={format.money(order.priceDelta, content.currency)}
+            actions={
+              <IconButton
+                icon="add-circle-outline"
+                label={t('billing.changes.addOne', { name: order.description })}
+                onPress={() => add(order)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useProjectChoices } from '@/context/project-links';
+import { useText } from '@/context/text';
+import { redated } from '@/lib/domain/billing/content';
+import { daysAfter, daysBetween, type CalendarDate } from '@/lib/domain/calendar';
+
+import { Card } from '../../Card';
+import { Chips } from '../../Chips';
+import { ClientPicker } from '../../clients/ClientPicker';
+import { DateField } from '../../fields/DateField';
+import { FormField } from '../../fields/FormField';
+import { ProjectPicker } from '../../fields/ProjectPicker';
+import { Split } from '../../Layout';
+import type { EditorPart } from './use-content';
+
+const USUAL_DAYS = { quote: [14, 30, 60, 90], invoice: [0, 7, 14, 30, 60] };
+
+export function HeadFields({ form }: EditorPart): ReactNode {
+  const t = useText();
+  const projects = useProjectChoices();
+  const [kind, currency, projectId, issueDate, dueDate] = useWatch({
+    control: form.control,
+    name: ['kind', 'currency', 'projectId', 'issueDate', 'dueDate'],
+  });
+  const setDue = (date: CalendarDate): void => form.setValue('dueDate', date, { shouldValidate: true });
+  const projectCurrency = projects?.find(({ id }) => id === projectId)?.currency ?? currency;
+
+  function chooseProject(id: string | null): void {
+    const clientId = projects?.find((project) => project.id === id)?.clientId;
+    form.setValue('projectId', id);
+    if (clientId && !form.getValues('clientId')) form.setValue('clientId', clientId, { shouldValidate: true });
+  }
+
+  function chooseDate(date: CalendarDate): void {
+    form.setValue('issueDate', date);
+    setDue(redated({ issueDate, dueDate }, date).dueDate ?? '');
+  }
+
+  return (
+    <Card>
+      <FormField form={form} name="clientId" as={ClientPicker} required />
+      <ProjectPicker
+        value={projectId}
+        onChange={chooseProject}
+        hint={
+          projectCurrency === currency ? undefined : t('billing.editor.projectCurrency', { currency: projectCurrency })
+        }
+      />
+      <Split least={136}>
+        <DateField label={t('common.date')} value={issueDate} onChange={chooseDate} />
+        <FormField
+          form={form}
+          name="dueDate"
+          as={DateField}
+          optional
+          label={t(`billing.due.${kind}`)}
+          check={(due, values) => (due < values.issueDate ? t('billing.errors.dueTooEarly') : undefined)}
+        />
+      </Split>
+      <Chips
+        scroll
+        label={t(`billing.due.${kind}`)}
+        options={USUAL_DAYS[kind].map((days) => ({
+          value: days,
+          label: days ? t('billing.editor.days', { days }) : t('billing.editor.onReceipt'),
+        }))}
+        value={dueDate ? daysBetween(issueDate, dueDate) : null}
+        onChange={(days) => setDue(daysAfter(issueDate, days))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+// One dark accent, in text and rules only, so that the page reads as well from a black and white printer.
+const ACCENT = '#1e3a5f';
+
+export const DOCUMENT_STYLE = `
+  @page { @bottom-right { content: counter(page) " / " counter(pages); font: 8pt Arial, sans-serif; color: #475569; } }
+  .split { display: flex; justify-content: space-between; align-items: flex-start; gap: 28pt; }
+  .split > * { min-width: 0; }
+  .top { padding-bottom: 14pt; border-bottom: 2.5pt solid ${ACCENT}; }
+  .logo { display: block; max-width: 170pt; max-height: 60pt; margin-bottom: 8pt; }
+  .seller { font-size: 14pt; font-weight: 700; line-height: 1.25; }
+  .title { flex: none; max-width: 48%; text-align: right; }
+  h1 { margin: 0; color: ${ACCENT}; font-size: 26pt; line-height: 1.1; letter-spacing: -0.01em; }
+  .number { margin-top: 2pt; font-size: 12pt; }
+  .stamp { display: inline-block; margin-top: 6pt; padding: 2pt 9pt; border: 1.5pt solid; border-radius: 4pt;
+    color: ${ACCENT}; font-weight: 700; letter-spacing: 0.1em; text-transform: uppercase; }
+  h2 { margin: 0 0 3pt; color: #475569; font-size: 8pt; letter-spacing: 0.08em; text-transform: uppercase; }
+  .parties { margin: 18pt 0 20pt; }
+  .buyer { font-size: 12pt; font-weight: 700; }
+  .pairs { flex: none; width: 48%; }
+  .pair { display: flex; justify-content: space-between; align-items: baseline; gap: 14pt; padding: 2.5pt 0; }
+  .pair > :last-child { text-align: right; }
+  .pair > .figure { flex: none; }
+  .strong { font-weight: 700; }
+  .total { margin-top: 3pt; padding-top: 6pt; border-top: 1.2pt solid #0b1120; font-size: 11.5pt; font-weight: 700; }
+  .due { margin-top: 7pt; padding: 7pt 9pt; border: 1.5pt solid; border-radius: 5pt; color: ${ACCENT};
+    font-size: 13pt; font-weight: 700; }
+  th { color: ${ACCENT}; border-color: ${ACCENT}; }
+  td { padding-top: 6pt; padding-bottom: 6pt; }
+  th:first-child, td:first-child { width: 52%; padding-left: 0; }
+  th:last-child, td:last-child { padding-right: 0; }
+  td.quantity { min-width: 54pt; text-align: right; }
+  .sums { margin-top: 8pt; }
+  .sums .pairs { width: 54%; }
+  .aside { padding-top: 2.5pt; font-size: 8.5pt; }
+  .remark { margin-top: 16pt; font-size: 9.5pt; break-inside: avoid; }
+`;
