@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { listPurchase, markAsCut, type Purchase } from '@/lib/actions/cut-lists';
 import { changeCutList, findUnparsedCutList, listCutLists, type CutListChoice } from '@/lib/db/cut-lists';
 import { cutLists } from '@/lib/db/schema';
 import { today } from '@/lib/domain/calendar';
@@ -7,7 +8,7 @@ import { putPart } from '@/lib/domain/cut-list/edits';
 import { starterInputs, type CutType } from '@/lib/domain/cut-list/work';
 import type { StoredSize } from '@/lib/domain/numbers/size';
 import type { Unsaved } from '@/lib/domain/records/fields';
-import type { CutInputs, CutList, CutResult } from '@/lib/domain/records/shop';
+import type { CutInputs, CutList, CutResult, Offcut } from '@/lib/domain/records/shop';
 import { Refusal } from '@/lib/domain/refusal';
 import { translate } from '@/lib/i18n/text';
 import { newId } from '@/lib/platform/ids';
@@ -40,6 +41,13 @@ export const updateCutList = (id: string, change: (list: CutList) => Partial<Cut
   database().write((tx) => changeCutList(tx, id, change));
 
 export const deleteCutList = (id: string): Promise<void> => database().write((tx) => tx.remove(cutLists, id));
+
+export const markCutListAsCut = (id: string, kept: Unsaved<Offcut>[]): Promise<void> =>
+  database().write((tx) => markAsCut(tx, id, kept));
+
+/** Returns the new board list's id. */
+export const sendToBoardList = (purchase: Purchase): Promise<string> =>
+  database().write((tx) => listPurchase(tx, purchase));
 
 export type SentPart = { label: string; length: StoredSize; width: StoredSize | null; qty: number };
 

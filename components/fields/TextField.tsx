@@ -26,6 +26,7 @@ type Passed = Pick<
   | 'autoCorrect'
   | 'autoComplete'
   | 'selectTextOnFocus'
+  | 'onSubmitEditing'
   | 'testID'
 >;
 

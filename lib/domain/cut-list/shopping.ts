@@ -1,6 +1,6 @@
-import type { Minor } from '../numbers/money';
+import { fromMinor, type Minor } from '../numbers/money';
 import type { StoredSize } from '../numbers/size';
-import type { CutList, CutResult, CutStock } from '../records/shop';
+import type { BoardRow, CutInputs, CutList, CutMaterial, CutResult, CutStock } from '../records/shop';
 
 export type ShoppingRow = {
   materialId: string;
@@ -43,4 +43,26 @@ export function shoppingOf({ result }: Pick<CutList, 'result'>): ShoppingRow[] {
         price: row.price,
       })),
   );
+}
+
+/** Null while a material lacks a size that a board list needs; none is ever made up. */
+export function boardRowsOf(rows: ShoppingRow[], currency: string): Omit<BoardRow, 'id'>[] | null {
+  const boards = rows.flatMap(({ material, thickness, width, length, qty, price }) => {
+    const priced = { price: price === null ? null : fromMinor(price, currency), pricePer: 'piece' as const };
+    return thickness && width ? [{ species: material, thickness, width, length, qty, ...priced }] : [];
+  });
+  return boards.length === rows.length ? boards : null;
+}
+
+/** Fills in a material's sizes in the list and its plan alike. They move no cut, so the plan stays current. */
+export function withMaterialSizes(
+  { inputs, result }: Pick<CutList, 'inputs' | 'result'>,
+  materialId: string,
+  sizes: Pick<CutMaterial, 'thickness' | 'width'>,
+): Pick<CutList, 'inputs' | 'result'> {
+  const filled = (old: CutInputs): CutInputs => ({
+    ...old,
+    materials: old.materials.map((material) => (material.id === materialId ? { ...material, ...sizes } : material)),
+  });
+  return { inputs: filled(inputs), result: result && { ...result, inputs: filled(result.inputs) } };
 }

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { cutTypeFrom } from '@/components/cuts/bench';
+import { UnsavedPrintScreen } from '@/components/cuts/saved/PrintScreens';
+
+export default function UnsavedPrintRoute(): ReactNode {
+  const { type } = useLocalSearchParams<{ type?: string }>();
+  return <UnsavedPrintScreen type={cutTypeFrom(type)} />;
+}

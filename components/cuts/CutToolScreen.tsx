@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useCutDraft } from '@/context/cut-draft';
+import { putCutList } from '@/context/cut-lists';
+import { showToast } from '@/context/notices';
+import { useText } from '@/context/text';
+import type { CutDetails, CutType } from '@/lib/domain/cut-list/work';
+
+import type { MenuItem } from '../MenuSheet';
+import { toolOf } from './bench';
+import { DetailsSheet } from './saved/DetailsSheet';
+import { Workbench } from './Workbench';
+
+/** A cut optimizer with its unsaved list. */
+export function CutToolScreen({ type }: { type: CutType }): ReactNode {
+  const t = useText();
+  const { work, change, clearParts, clearAll } = useCutDraft(type);
+  const [saving, setSaving] = useState<'toKeep' | 'toPrice' | null>(null);
+  // A new list gets a new bench: its first tab, and nothing to undo.
+  const [round, setRound] = useState(0);
+
+  async function save(details: CutDetails): Promise<void> {
+    const id = await putCutList({ ...work, ...details });
+    clearParts();
+    setSaving(null);
+    setRound(round + 1);
+    showToast({ message: t('cuts.saved.done') });
+    router.navigate(`/cut-lists/${id}`);
+    if (saving === 'toPrice') router.navigate(`/tools/pricing?cutList=${id}`);
+  }
+
+  function startOver(): void {
+    const restore = clearAll();
+    setRound(round + 1);
+    showToast({ message: t('cuts.menu.cleared'), action: { label: t('common.undo'), onPress: restore } });
+  }
+
+  const saveItem: MenuItem = { label: t('cuts.saved.save'), icon: 'save-outline', onPress: () => setSaving('toKeep') };
+  return (
+    <Workbench
+      key={round}
+      title={t(`tools.${toolOf(type).id}.name`)}
+      work={work}
+      saved={null}
+      change={change}
+      next={saveItem}
+      onPrice={() => setSaving('toPrice')}
+      menu={[
+        work.inputs.parts.length > 0 && saveItem,
+        {
+          label: t('cuts.saved.title'),
+          icon: 'folder-open-outline',
+          onPress: () => router.navigate(`/cut-lists?type=${type}`),
+        },
+        { label: t('cuts.menu.startOver'), icon: 'refresh-outline', danger: true, onPress: startOver },
+      ]}
+    >
+      {saving && <DetailsSheet onSave={save} onClose={() => setSaving(null)} />}
+    </Workbench>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { PagedList } from '../PagedList';
+
+/** A row that is only built when it comes into view. */
+export type LazyRow = { id: string; render(): ReactElement };
+
+const render = (row: LazyRow): ReactElement => row.render();
+
+/** A virtualized list whose rows are of several kinds. */
+export function RowList({ rows, ...ends }: { rows: LazyRow[]; header?: ReactNode; footer?: ReactElement }): ReactNode {
+  return <PagedList rows={rows} renderRow={render} empty={<></>} {...ends} />;
+}

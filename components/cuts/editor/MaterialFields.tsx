@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+
+import { useText } from '@/context/text';
+import type { CutWork } from '@/lib/domain/cut-list/work';
+import type { Offcut } from '@/lib/domain/records/shop';
+
+import { FormField } from '../../fields/FormField';
+import { SizeField } from '../../fields/SizeField';
+import { TextField } from '../../fields/TextField';
+import { Split } from '../../Layout';
+
+export type MaterialValues = { name: string; thickness: string; boardWidth: string };
+
+export const materialValues = (material?: Offcut['material']): MaterialValues => ({
+  name: material?.name ?? '',
+  thickness: material?.thickness ?? '',
+  boardWidth: material?.width ?? '',
+});
+
+export const materialFrom = ({ name, thickness, boardWidth }: MaterialValues): Offcut['material'] => ({
+  name: name.trim(),
+  thickness: thickness || null,
+  width: boardWidth || null,
+});
+
+type Props<T extends FieldValues> = Pick<CutWork, 'type' | 'units'> & { form: { control: Control<T> } };
+
+export function MaterialSizeFields<T extends MaterialValues>({
+  type,
+  ...field
+}: Props<T> & { required?: boolean }): ReactNode {
+  const t = useText();
+  return (
+    <Split>
+      <FormField {...field} as={SizeField} name={'thickness' as Path<T>} label={t('common.thickness')} />
+      {type === 'dimensional' && (
+        <FormField {...field} as={SizeField} name={'boardWidth' as Path<T>} label={t('common.width')} />
+      )}
+    </Split>
+  );
+}
+
+export function MaterialFields<T extends MaterialValues>(props: Props<T>): ReactNode {
+  const t = useText();
+  return (
+    <>
+      <FormField form={props.form} name={'name' as Path<T>} as={TextField} required label={t('cuts.material.label')} />
+      <MaterialSizeFields {...props} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+import { putMaterial, without } from '@/lib/domain/cut-list/edits';
+import type { CutMaterial } from '@/lib/domain/records/shop';
+import { newId } from '@/lib/platform/ids';
+
+import { FormField } from '../../fields/FormField';
+import { FormSheet } from '../../FormSheet';
+import { SwitchRow } from '../../SwitchRow';
+import { useBench } from '../bench';
+import { MaterialFields, materialFrom, materialValues } from './MaterialFields';
+
+export function MaterialSheet({ material, onClose }: { material?: CutMaterial; onClose(): void }): ReactNode {
+  const {
+    key,
+    work: { type, units, inputs },
+    words: { t },
+    edit,
+  } = useBench();
+  const values = { ...materialValues(material), hasGrain: material?.hasGrain ?? true };
+  const form = useDraftForm(`cut-material:${key}:${material?.id ?? 'new'}`, values);
+
+  const save = (typed: typeof values): Promise<void> =>
+    edit(
+      (old) => putMaterial(old, { id: material?.id ?? newId(), ...materialFrom(typed), hasGrain: typed.hasGrain }),
+      material ? undefined : t('cuts.material.added'),
+    );
+  async function remove(id: string): Promise<void> {
+    await edit((old) => without(old, 'materials', id), t('cuts.material.removed'));
+    form.discard();
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t(material ? 'cuts.material.edit' : 'cuts.material.add')}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+      onDelete={material && inputs.materials.length > 1 ? () => remove(material.id) : undefined}
+    >
+      <MaterialFields form={form} type={type} units={units} />
+      {type === 'sheet' && (
+        <FormField
+          form={form}
+          name="hasGrain"
+          as={SwitchRow}
+          label={t('cuts.material.hasGrain')}
+          detail={t('cuts.material.hasGrainHint')}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+
+import { useText } from '@/context/text';
+import type { CutWork } from '@/lib/domain/cut-list/work';
+import { MAX_PARTS } from '@/lib/domain/parts-list';
+
+import { FormField } from '../../fields/FormField';
+import { NumberField } from '../../fields/NumberField';
+import { SizeField } from '../../fields/SizeField';
+import { Split } from '../../Layout';
+
+type Props<T extends FieldValues> = Pick<CutWork, 'type' | 'units'> & {
+  form: { control: Control<T> };
+  /** What an empty quantity means. */
+  emptyQty: string;
+  autoFocus?: boolean;
+};
+
+/** The `length`, `width` and `qty` of a part, a stock size or an offcut. */
+export function OutlineFields<T extends FieldValues>({ form, type, units, emptyQty, autoFocus }: Props<T>): ReactNode {
+  const t = useText();
+  const size = { form, units, as: SizeField, required: true };
+  return (
+    <Split least={96}>
+      <FormField {...size} name={'length' as Path<T>} label={t('common.length')} autoFocus={autoFocus} />
+      {type === 'sheet' && <FormField {...size} name={'width' as Path<T>} label={t('common.width')} />}
+      <FormField
+        form={form}
+        name={'qty' as Path<T>}
+        as={NumberField}
+        label={t('common.quantity')}
+        placeholder={emptyQty}
+        allow="positive"
+        places={0}
+        most={String(MAX_PARTS)}
+      />
+    </Split>
+  );
+}

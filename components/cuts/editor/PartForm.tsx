@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useDraftForm } from '@/context/form';
+import { showToast } from '@/context/notices';
+import { putPart, without } from '@/lib/domain/cut-list/edits';
+import type { CutPart } from '@/lib/domain/records/shop';
+import { newId } from '@/lib/platform/ids';
+
+import { Button, IconButton } from '../../Button';
+import { Card } from '../../Card';
+import { Chip, Chips } from '../../Chips';
+import { FormField } from '../../fields/FormField';
+import { TextField } from '../../fields/TextField';
+import { Column, Row } from '../../Layout';
+import { useGuardedPress } from '../../Touch';
+import { useBench } from '../bench';
+import { OutlineFields } from './OutlineFields';
+
+const BLANK = { length: '', width: '', qty: '', label: '' };
+
+/** Adds parts one after another, or edits `part` in its place. It is no sheet, so the keyboard stays up. */
+export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }): ReactNode {
+  const { key, work, words, edit } = useBench();
+  const { t } = words;
+  const { type, units, inputs } = work;
+  const form = useDraftForm(`cut-part:${key}:${part?.id ?? 'new'}`, {
+    ...(part ? { length: part.length, width: part.width ?? '', qty: String(part.qty), label: part.label } : BLANK),
+    materialId: (part ?? inputs.parts[inputs.parts.length - 1])?.materialId ?? '',
+    grainLocked: part?.grainLocked ?? true,
+  });
+  const [materialId, grainLocked] = useWatch({ control: form.control, name: ['materialId', 'grainLocked'] });
+  const material = inputs.materials.find(({ id }) => id === materialId) ?? inputs.materials[0];
+
+  const { press: save } = useGuardedPress(async () => {
+    const accepted = await form.submit(async ({ length, width, qty, label }) => {
+      const typed = { label: label.trim(), length, width: width || null, qty: Number(qty || 1), grainLocked };
+      await edit((old) => putPart(old, { id: part?.id ?? newId(), materialId: material.id, ...typed }));
+      if (!part) showToast({ message: t('cuts.parts.added', { part: `${typed.qty} × ${words.outline(typed)}` }) });
+    })();
+    if (!accepted) return;
+    if (part) return onDone?.();
+    form.reset({ ...BLANK, materialId: material.id, grainLocked }, { keepFieldsRef: true });
+    form.setFocus('length');
+  });
+
+  function leave(): void {
+    form.discard();
+    onDone?.();
+  }
+  async function remove(id: string): Promise<void> {
+    await edit((old) => without(old, 'parts', id), t('cuts.parts.removed'));
+    leave();
+  }
+
+  return (
+    <Card testID={part ? 'part-editor' : 'part-entry'}>
+      {inputs.materials.length > 1 && (
+        <Chips
+          scroll
+          label={t('cuts.material.label')}
+          options={inputs.materials.map((each) => ({ value: each.id, label: words.material(each) }))}
+          value={material.id}
+          onChange={(id) => form.setValue('materialId', id)}
+        />
+      )}
+      <OutlineFields form={form} type={type} units={units} emptyQty="1" autoFocus={!!part} />
+      <Row align="flex-end" wrap>
+        <Column grow style={{ minWidth: 120 }}>
+          <FormField
+            form={form}
+            name="label"
+            as={TextField}
+            label={t('cuts.parts.label')}
+            placeholder={t('cuts.parts.optional')}
+            onSubmitEditing={save}
+          />
+        </Column>
+        {type === 'sheet' && material.hasGrain && (
+          <Chip
+            label={t('cuts.parts.grainLock')}
+            icon={grainLocked ? 'lock-closed-outline' : 'lock-open-outline'}
+            selected={grainLocked}
+            onPress={() => form.setValue('grainLocked', !grainLocked)}
+          />
+        )}
+      </Row>
+      {part ? (
+        <Row>
+          <IconButton
+            look="tinted"
+            danger
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() => remove(part.id)}
+          />
+          <Button look="plain" label={t('common.cancel')} onPress={leave} />
+          <Button label={t('common.save')} onPress={save} style={{ flex: 1 }} />
+        </Row>
+      ) : (
+        <Button look="tinted" icon="add" label={t('cuts.parts.add')} onPress={save} />
+      )}
+    </Card>
+  );
+}

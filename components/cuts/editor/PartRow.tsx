@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { SPACE } from '@/constants/tokens';
+import { putPart } from '@/lib/domain/cut-list/edits';
+import type { KeyedPart } from '@/lib/domain/cut-list/layouts';
+import { newId } from '@/lib/platform/ids';
+
+import { IconButton } from '../../Button';
+import { useCardStyle } from '../../Card';
+import { Row } from '../../Layout';
+import { RowBody, rowStyle } from '../../ListRow';
+import { Touch } from '../../Touch';
+import { useBench } from '../bench';
+import { KeyBadge } from '../KeyBadge';
+import { joined } from '../words';
+
+export function PartRow({ row: { key, ...part }, onEdit }: { row: KeyedPart; onEdit(id: string): void }): ReactNode {
+  const { work, words, edit } = useBench();
+  const { t } = words;
+  const { materials } = work.inputs;
+  const material = materials.find(({ id }) => id === part.materialId) ?? materials[0];
+  const turns = part.width !== null && material.hasGrain && !part.grainLocked;
+  const content = {
+    title: words.outline(part),
+    detail: joined(part.label, materials.length > 1 && words.material(material), turns && t('cuts.parts.mayRotate')),
+    value: `× ${part.qty}`,
+  };
+  const duplicate = (): Promise<void> =>
+    edit((old) => putPart(old, { ...part, id: newId() }), t('cuts.parts.duplicated'));
+  return (
+    <Row gap="none" testID="part" style={[useCardStyle(), { paddingRight: SPACE.xs }]}>
+      <Touch
+        label={joined(key, content.title, content.detail, content.value)}
+        onPress={() => onEdit(part.id)}
+        style={[rowStyle, { flex: 1 }]}
+      >
+        <KeyBadge text={key} />
+        <RowBody {...content} />
+      </Touch>
+      <IconButton icon="copy-outline" tone="muted" label={t('cuts.parts.duplicate', { key })} onPress={duplicate} />
+    </Row>
+  );
+}

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useCutListChoices } from '@/context/cut-lists';
+import { countParts } from '@/lib/domain/cut-list/edits';
+import { keyLetter } from '@/lib/domain/cut-list/layouts';
+
+import { Button, IconButton } from '../../Button';
+import { Section } from '../../Card';
+import { EmptyState } from '../../EmptyState';
+import { Column, Row } from '../../Layout';
+import { ListRow } from '../../ListRow';
+import { PagedList } from '../../PagedList';
+import { UnitToggle } from '../../UnitToggle';
+import { toolOf, useBench } from '../bench';
+import { ImportSheet } from '../import/ImportSheet';
+import { joined } from '../words';
+import { PartForm } from './PartForm';
+import { PartRow } from './PartRow';
+
+function NoParts(): ReactNode {
+  const {
+    work: { type, units },
+    saved,
+    change,
+    words: { t },
+  } = useBench();
+  const lists = useCutListChoices(type);
+  return (
+    <Column gap="sm">
+      <UnitToggle value={units} onChange={(chosen) => change(() => ({ units: chosen }))} />
+      {!saved && !!lists?.length && (
+        <ListRow
+          card
+          icon="folder-open-outline"
+          title={t('cuts.saved.title')}
+          value={String(lists.length)}
+          onPress={() => router.navigate(`/cut-lists?type=${type}`)}
+        />
+      )}
+      <EmptyState icon={toolOf(type).icon} title={t('cuts.parts.emptyTitle')} hint={t(`cuts.${type}.emptyHint`)} />
+    </Column>
+  );
+}
+
+/** What the parts are cut from, at a glance. */
+function StockSummary(): ReactNode {
+  const {
+    work: { inputs },
+    words,
+    show,
+  } = useBench();
+  const { materials, stock } = inputs;
+  const isSimple = materials.length === 1;
+  return (
+    <ListRow
+      card
+      icon="layers-outline"
+      title={isSimple ? words.material(materials[0]) : words.t('cuts.material.count', { count: materials.length })}
+      detail={joined(isSimple && stock.map(words.outline).join(', '), words.saw(inputs))}
+      onPress={() => show('stock')}
+    />
+  );
+}
+
+export function PartsTab(): ReactNode {
+  const {
+    work,
+    words: { t },
+    undo,
+  } = useBench();
+  const { parts } = work.inputs;
+  const [editing, setEditing] = useState<string | null>(null);
+  const [importing, setImporting] = useState(false);
+  // Newest first, so that a part shows under the form as it is added.
+  const rows = useMemo(() => parts.map((part, at) => ({ ...part, key: keyLetter(at) })).reverse(), [parts]);
+
+  const tools = (
+    <Row gap="none">
+      {undo && <IconButton repeatable icon="arrow-undo-outline" label={t('cuts.parts.undo')} onPress={undo} />}
+      <Button look="plain" icon="download-outline" label={t('cuts.import.open')} onPress={() => setImporting(true)} />
+    </Row>
+  );
+  return (
+    <>
+      <PagedList
+        rows={rows}
+        renderRow={(row) =>
+          row.id === editing ? (
+            <PartForm part={row} onDone={() => setEditing(null)} />
+          ) : (
+            <PartRow row={row} onEdit={setEditing} />
+          )
+        }
+        header={
+          <>
+            <PartForm />
+            <StockSummary />
+            <Section title={t('cuts.parts.count', { count: countParts(parts) })} action={tools} />
+          </>
+        }
+        empty={<NoParts />}
+      />
+      {importing && <ImportSheet onClose={() => setImporting(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+
+import { FormField } from '../../fields/FormField';
+import { SizeField } from '../../fields/SizeField';
+import { FormSheet } from '../../FormSheet';
+import { useBench } from '../bench';
+
+export function SawSheet({ onClose }: { onClose(): void }): ReactNode {
+  const {
+    key,
+    work: { type, units, inputs },
+    words: { t },
+    edit,
+  } = useBench();
+  const form = useDraftForm(`cut-saw:${key}`, { kerf: inputs.kerf, trim: inputs.trim });
+  const size = { form, units, as: SizeField, allowZero: true };
+  return (
+    <FormSheet
+      title={t('cuts.stock.saw')}
+      form={form}
+      onSave={({ kerf, trim }) => edit((old) => ({ ...old, kerf, trim: trim || '0' }))}
+      onClose={onClose}
+    >
+      <FormField {...size} name="kerf" required label={t('common.kerf')} hint={t('cuts.stock.kerfHint')} />
+      <FormField {...size} name="trim" label={t('cuts.stock.trim')} hint={t(`cuts.${type}.trimHint`)} />
+    </FormSheet>
+  );
+}

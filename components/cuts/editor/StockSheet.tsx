@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+import { showToast } from '@/context/notices';
+import { putStock, without } from '@/lib/domain/cut-list/edits';
+import { STOCK_PRESETS, type Outline } from '@/lib/domain/cut-list/work';
+import { fromMinor, toMinor } from '@/lib/domain/numbers/money';
+import type { CutStock } from '@/lib/domain/records/shop';
+import { newId } from '@/lib/platform/ids';
+
+import { Chip } from '../../Chips';
+import { FormField } from '../../fields/FormField';
+import { MoneyField } from '../../fields/NumberField';
+import { FormSheet } from '../../FormSheet';
+import { Row } from '../../Layout';
+import { useBench } from '../bench';
+import { OutlineFields } from './OutlineFields';
+
+// Thousands of sheets at this price still add up exactly.
+const MOST_PRICE = '999999999';
+
+type Props = { materialId: string; row?: CutStock; onClose(): void };
+
+export function StockSheet({ materialId, row, onClose }: Props): ReactNode {
+  const {
+    key,
+    work: { type, units, currency },
+    words,
+    edit,
+  } = useBench();
+  const { t } = words;
+  const values = {
+    length: row?.length ?? '',
+    width: row?.width ?? '',
+    qty: String(row?.qty ?? ''),
+    price: row && row.price !== null ? fromMinor(row.price, currency) : '',
+  };
+  const form = useDraftForm(`cut-stock:${key}:${materialId}:${row?.id ?? 'new'}`, values);
+
+  async function save({ length, width, qty, price }: typeof values): Promise<void> {
+    const typed = {
+      length,
+      width: width || null,
+      qty: qty ? Number(qty) : null,
+      price: price ? toMinor(price, currency) : null,
+    };
+    await edit((old) => putStock(old, { id: row?.id ?? newId(), materialId, offcutId: null, ...typed }));
+    if (!row) showToast({ message: t('cuts.stock.added', { size: words.outline(typed) }) });
+  }
+  async function remove(id: string): Promise<void> {
+    await edit((old) => without(old, 'stock', id), t('cuts.stock.removed'));
+    form.discard();
+    onClose();
+  }
+  function fillIn({ length, width }: Outline): void {
+    form.setValue('length', length, { shouldValidate: true });
+    form.setValue('width', width ?? '', { shouldValidate: true });
+  }
+
+  return (
+    <FormSheet
+      title={t(row ? 'cuts.stock.edit' : 'cuts.stock.add')}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+      onDelete={row && (() => remove(row.id))}
+    >
+      <OutlineFields form={form} type={type} units={units} emptyQty={t('cuts.stock.any')} />
+      <Row wrap>
+        {STOCK_PRESETS[type][units].map((preset) => (
+          <Chip key={words.outline(preset)} label={words.outline(preset)} onPress={() => fillIn(preset)} />
+        ))}
+      </Row>
+      <FormField
+        form={form}
+        name="price"
+        as={MoneyField}
+        currency={currency}
+        most={MOST_PRICE}
+        label={t('cuts.stock.price')}
+        hint={t('cuts.stock.priceHint')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { SPACE } from '@/constants/tokens';
+import { useOffcuts } from '@/context/offcuts';
+import { countParts } from '@/lib/domain/cut-list/edits';
+import { offcutStock } from '@/lib/domain/cut-list/offcuts';
+import type { CutMaterial, CutStock } from '@/lib/domain/records/shop';
+
+import { Button } from '../../Button';
+import { RowGroup } from '../../Card';
+import { Column } from '../../Layout';
+import { ListRow } from '../../ListRow';
+import { PagedList } from '../../PagedList';
+import { SwitchRow } from '../../SwitchRow';
+import { UnitToggle } from '../../UnitToggle';
+import { useBench } from '../bench';
+import { joined } from '../words';
+import { MaterialSheet } from './MaterialSheet';
+import { SawSheet } from './SawSheet';
+import { StockSheet } from './StockSheet';
+
+type Open =
+  | { sheet: 'saw' }
+  | { sheet: 'material'; material?: CutMaterial }
+  | { sheet: 'stock'; materialId: string; row?: CutStock };
+
+function MaterialCard({ material, open }: { material: CutMaterial; open(sheet: Open): void }): ReactNode {
+  const {
+    work: { inputs },
+    words,
+  } = useBench();
+  const { t } = words;
+  const materialId = material.id;
+  const count = countParts(inputs.parts.filter((part) => part.materialId === materialId));
+  return (
+    <Column testID="material">
+      <RowGroup>
+        <ListRow
+          icon="layers-outline"
+          title={words.material(material)}
+          detail={joined(t('cuts.parts.count', { count }), !material.hasGrain && t('cuts.material.noGrain'))}
+          onPress={() => open({ sheet: 'material', material })}
+        />
+        {inputs.stock
+          .filter((row) => row.materialId === materialId)
+          .map((row) => (
+            <ListRow
+              key={row.id}
+              title={words.outline(row)}
+              detail={words.stock(row)}
+              onPress={() => open({ sheet: 'stock', materialId, row })}
+            />
+          ))}
+        <Button
+          look="plain"
+          icon="add"
+          label={t('cuts.stock.add')}
+          onPress={() => open({ sheet: 'stock', materialId })}
+        />
+      </RowGroup>
+    </Column>
+  );
+}
+
+function Options({ open }: { open(sheet: Open): void }): ReactNode {
+  const {
+    work: { type, units, inputs },
+    saved,
+    words,
+    edit,
+    change,
+  } = useBench();
+  const { t } = words;
+  const onHand = useOffcuts(type) ?? [];
+  return (
+    <Column style={{ marginTop: SPACE.xs }}>
+      <Button look="tinted" icon="add" label={t('cuts.material.add')} onPress={() => open({ sheet: 'material' })} />
+      <RowGroup>
+        <ListRow
+          icon="disc-outline"
+          title={t('cuts.stock.saw')}
+          detail={words.saw(inputs)}
+          onPress={() => open({ sheet: 'saw' })}
+        />
+        {type === 'sheet' && (
+          <SwitchRow
+            grouped
+            icon="reorder-three-outline"
+            label={t('cuts.stock.simple')}
+            detail={t('cuts.stock.simpleHint')}
+            value={inputs.simpleCutsOnly}
+            onChange={(simpleCutsOnly) => edit((old) => ({ ...old, simpleCutsOnly }))}
+          />
+        )}
+        <SwitchRow
+          grouped
+          icon="leaf-outline"
+          label={t('cuts.offcuts.use')}
+          detail={t('cuts.offcuts.matching', {
+            qty: offcutStock(inputs, onHand).reduce((sum, { qty }) => sum + (qty ?? 0), 0),
+          })}
+          value={!inputs.withoutOffcuts}
+          onChange={(used) => edit((old) => ({ ...old, withoutOffcuts: !used }))}
+        />
+        <ListRow
+          icon="albums-outline"
+          title={t('cuts.offcuts.title')}
+          value={String(countParts(onHand))}
+          onPress={() => router.navigate(`/cut-lists/offcuts?type=${type}&list=${saved?.id ?? ''}`)}
+        />
+      </RowGroup>
+      <UnitToggle value={units} onChange={(chosen) => change(() => ({ units: chosen }))} />
+    </Column>
+  );
+}
+
+export function StockTab(): ReactNode {
+  const { materials } = useBench().work.inputs;
+  const [opened, open] = useState<Open | null>(null);
+  const onClose = (): void => open(null);
+  return (
+    <>
+      <PagedList
+        rows={materials}
+        renderRow={(material) => <MaterialCard material={material} open={open} />}
+        footer={<Options open={open} />}
+        empty={<></>}
+      />
+      {opened?.sheet === 'saw' && <SawSheet onClose={onClose} />}
+      {opened?.sheet === 'material' && <MaterialSheet material={opened.material} onClose={onClose} />}
+      {opened?.sheet === 'stock' && <StockSheet materialId={opened.materialId} row={opened.row} onClose={onClose} />}
+    </>
+  );
+}

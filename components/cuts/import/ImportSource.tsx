@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+
+import { useDraft } from '@/context/drafts';
+import { useText } from '@/context/text';
+import { MAX_FILE_BYTES, readTable, type PartsTable, type TableFailure } from '@/lib/domain/parts-list';
+import { readCopiedText } from '@/lib/platform/clipboard';
+import { pickFiles } from '@/lib/platform/pick-files';
+
+import { Banner } from '../../Banner';
+import { Button } from '../../Button';
+import { TextField } from '../../fields/TextField';
+import { Split } from '../../Layout';
+import { Sheet } from '../../Sheet';
+import { Text } from '../../Text';
+
+export const PASTED_DRAFT = 'cut-import';
+const NO_TEXT = { text: '' };
+
+/** The first step: a file, the clipboard or typed rows become a table. */
+export function ImportSource({ onRead, onClose }: { onRead(table: PartsTable): void; onClose(): void }): ReactNode {
+  const t = useText();
+  const [{ text }, change] = useDraft(PASTED_DRAFT, NO_TEXT);
+  const [failure, setFailure] = useState<TableFailure | 'noClipboard' | null>(null);
+
+  function read(source: Uint8Array | string): void {
+    const result = readTable(source);
+    if (result.ok) onRead(result.table);
+    else setFailure(result.failure);
+  }
+  async function openFile(): Promise<void> {
+    const [file] = await pickFiles();
+    if (!file) return;
+    if (file.size > MAX_FILE_BYTES) setFailure('fileTooLarge');
+    else read(await file.read());
+  }
+  async function paste(): Promise<void> {
+    const copied = await readCopiedText();
+    if (copied) read(copied);
+    else setFailure('noClipboard');
+  }
+
+  return (
+    <Sheet
+      title={t('cuts.import.title')}
+      onClose={onClose}
+      footer={<Button label={t('common.preview')} disabled={!text.trim()} onPress={() => read(text)} />}
+    >
+      <Text type="small" tone="muted">
+        {t('cuts.import.hint')}
+      </Text>
+      <Split>
+        <Button look="tinted" icon="document-outline" label={t('cuts.import.file')} onPress={openFile} />
+        <Button look="tinted" icon="clipboard-outline" label={t('cuts.import.paste')} onPress={paste} />
+      </Split>
+      {failure && <Banner tone="danger" message={t(`cuts.import.failures.${failure}`)} />}
+      <TextField
+        multiline
+        autoCorrect={false}
+        autoCapitalize="none"
+        label={t('cuts.import.rows')}
+        value={text}
+        onChange={(typed) => change({ text: typed })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+
+import { useCutDraft } from '@/context/cut-draft';
+import { useCutList } from '@/context/cut-lists';
+import { showToast } from '@/context/notices';
+import { deleteOffcut, saveOffcut, useOffcuts } from '@/context/offcuts';
+import { materialKey } from '@/lib/domain/cut-list/edits';
+import type { CutType } from '@/lib/domain/cut-list/work';
+import type { Offcut } from '@/lib/domain/records/shop';
+
+import { IconButton } from '../../Button';
+import { EmptyState } from '../../EmptyState';
+import { ListRow } from '../../ListRow';
+import { PagedList } from '../../PagedList';
+import { Screen } from '../../Screen';
+import { toolOf, useCutWords } from '../bench';
+import { OffcutSheet } from './OffcutSheet';
+
+/** The rack of one tool. It offers the units and materials of the list that it was opened from. */
+export function OffcutsScreen({ type, listId }: { type: CutType; listId?: string }): ReactNode {
+  const unsaved = useCutDraft(type).work;
+  const work = useCutList(listId) ?? unsaved;
+  const words = useCutWords(work);
+  const { t } = words;
+  const offcuts = useOffcuts(type);
+  const [editing, setEditing] = useState<{ offcut?: Offcut } | null>(null);
+  const known = [...work.inputs.materials, ...(offcuts ?? []).map(({ material }) => material)];
+  const materials = [...new Map(known.map((material) => [materialKey(material), material])).values()];
+  const add = { label: t('cuts.offcuts.add'), onPress: () => setEditing({}) };
+
+  async function remove(offcut: Offcut): Promise<void> {
+    await deleteOffcut(offcut.id);
+    showToast({
+      message: t('cuts.offcuts.removed'),
+      action: { label: t('common.undo'), onPress: () => saveOffcut(offcut, offcut.id) },
+    });
+  }
+
+  return (
+    <Screen title={t('cuts.offcuts.title')} hue={toolOf(type).hue} scroll={false}>
+      <PagedList
+        rows={offcuts}
+        add={offcuts?.length ? add : undefined}
+        empty={
+          <EmptyState
+            icon="albums-outline"
+            title={t('cuts.offcuts.emptyTitle')}
+            hint={t('cuts.offcuts.emptyHint')}
+            action={add}
+          />
+        }
+        renderRow={(offcut) => (
+          <ListRow
+            card
+            testID="offcut"
+            title={words.outline(offcut)}
+            detail={words.material(offcut.material)}
+            value={`× ${offcut.qty}`}
+            onPress={() => setEditing({ offcut })}
+            actions={
+              <IconButton
+                icon="trash-outline"
+                tone="muted"
+                label={t('cuts.offcuts.remove', { size: words.outline(offcut) })}
+                onPress={() => remove(offcut)}
+              />
+            }
+          />
+        )}
+      />
+      {editing && (
+        <OffcutSheet
+          type={type}
+          units={work.units}
+          offcut={editing.offcut}
+          materials={materials}
+          words={words}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

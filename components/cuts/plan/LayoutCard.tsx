@@ -1,0 +1,71 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { CONTENT_WIDTH, SPACE } from '@/constants/tokens';
+import { drawLayout } from '@/lib/domain/cut-list/drawing';
+import type { LayoutView } from '@/lib/domain/cut-list/layouts';
+import { sawOrder } from '@/lib/domain/cutting/saw-order';
+
+import { Badge } from '../../Badge';
+import { useCardStyle } from '../../Card';
+import { Icon } from '../../Icon';
+import { Column, Row } from '../../Layout';
+import { Text } from '../../Text';
+import { Touch } from '../../Touch';
+import { joined, type CutWords } from '../words';
+import { Legend } from './Legend';
+import { Shapes, useScreenInks } from './Shapes';
+
+type Props = { view: LayoutView; words: CutWords; ticked: number; onOpen(view: LayoutView): unknown };
+
+/** A group of identical sheets or boards. A tap takes it to the saw. */
+export const LayoutCard = memo(function LayoutCard({ view, words, ticked, onOpen }: Props): ReactNode {
+  const { t } = words;
+  const inks = useScreenInks();
+  // Known before layout, so that the list does not jump as cards come into view.
+  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * (SPACE.lg + SPACE.md + 1);
+  const { cuts, leftovers } = useMemo(() => sawOrder(view.layout, view.job), [view]);
+  const drawing = useMemo(
+    () => drawLayout(view, { width, leftovers, spell: words.bare }),
+    [view, width, leftovers, words],
+  );
+  const { count, placements } = view.layout;
+  const [title, detail, total] = [words.layoutTitle(view), words.layoutDetail(view), count * placements.length];
+  const offcuts = words.leftovers(leftovers);
+
+  return (
+    <Touch
+      testID="layout"
+      label={joined(title, detail)}
+      onPress={() => onOpen(view)}
+      style={[useCardStyle(), { padding: SPACE.md, gap: SPACE.sm }]}
+    >
+      <Column gap="none">
+        <Row wrap>
+          <Text type="strong">{title}</Text>
+          {count > 1 && <Badge label={t('cuts.plan.alike', { qty: count })} />}
+          {ticked > 0 && <Badge hue="green" label={t('cuts.saw.progress', { ticked, total })} />}
+        </Row>
+        <Text type="small" tone="muted">
+          {detail}
+        </Text>
+      </Column>
+      <Svg aria-hidden width="100%" height={drawing.height} viewBox={`0 0 ${width} ${drawing.height}`}>
+        <Shapes drawing={drawing} inks={inks} />
+      </Svg>
+      <Legend view={view} words={words} />
+      {!!offcuts && (
+        <Text type="small" tone="muted">
+          {offcuts}
+        </Text>
+      )}
+      <Row spread>
+        <Text type="control" tone="accent">
+          {t('cuts.plan.openSaw', { count: cuts.length })}
+        </Text>
+        <Icon name="expand-outline" size={18} tone="accent" />
+      </Row>
+    </Touch>
+  );
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { allowRotation, type LeftOut } from '@/lib/domain/cut-list/unplaced';
+
+import { Banner } from '../../Banner';
+import { Button } from '../../Button';
+import { Column } from '../../Layout';
+import { useBench } from '../bench';
+
+type Props = { leftOut: LeftOut; trim: string; /** Every part that only its grain keeps out. */ grainBound: string[] };
+
+/** A part that found no place, with the reason and the fix. */
+export function LeftOutCard({ leftOut, trim, grainBound }: Props): ReactNode {
+  const { words, plan, show } = useBench();
+  const { t } = words;
+  const { part, qty, reason } = leftOut;
+  const fix = (label: string, onPress: () => unknown): ReactNode => (
+    <Button look="tinted" label={label} onPress={onPress} />
+  );
+  return (
+    <Column testID="unplaced">
+      <Banner
+        tone="warning"
+        message={`${words.legend({ part, qty, rotated: false })}\n${words.leftOut(leftOut, trim)}`}
+      >
+        {reason === 'grain' && fix(t('cuts.fix.rotate'), () => plan((old) => allowRotation(old, [part.id])))}
+        {reason === 'grain' &&
+          grainBound.length > 1 &&
+          fix(t('cuts.fix.rotateAll', { qty: grainBound.length }), () => plan((old) => allowRotation(old, grainBound)))}
+        {reason === 'trim' && fix(t('cuts.fix.noTrim'), () => plan((old) => ({ ...old, trim: '0' })))}
+        {reason === 'tooLarge' && fix(t('cuts.fix.largerStock'), () => show('stock'))}
+        {reason === 'outOfStock' && fix(t('cuts.fix.moreStock'), () => show('stock'))}
+      </Banner>
+    </Column>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { legendOf, type LayoutView } from '@/lib/domain/cut-list/layouts';
+
+import { Column, Row } from '../../Layout';
+import { Text } from '../../Text';
+import { KeyBadge } from '../KeyBadge';
+import type { CutWords } from '../words';
+
+/** The rest are on the sheet's own page. */
+const MOST_ROWS = 8;
+
+export function Legend({ view, words }: { view: LayoutView; words: CutWords }): ReactNode {
+  const rows = legendOf(view);
+  return (
+    <Column gap="xs">
+      {rows.slice(0, MOST_ROWS).map((row) => (
+        <Row key={`${row.part.id} ${row.rotated}`}>
+          <KeyBadge text={row.part.key} />
+          <Text type="small" grow>
+            {words.legend(row)}
+          </Text>
+        </Row>
+      ))}
+      {rows.length > MOST_ROWS && (
+        <Text type="small" tone="muted">
+          {words.t('cuts.plan.moreParts', { qty: rows.length - MOST_ROWS })}
+        </Text>
+      )}
+    </Column>
+  );
+}

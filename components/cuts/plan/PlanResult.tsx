@@ -1,0 +1,40 @@
+import { useMemo, type ReactNode } from 'react';
+
+import type { MaterialPlan } from '@/lib/domain/cut-list/jobs';
+import { totalsOf } from '@/lib/domain/cut-list/totals';
+
+import { ResultCard } from '../../ResultCard';
+import { useBench } from '../bench';
+
+export const isProven = (plans: MaterialPlan[]): boolean => plans.every(({ plan }) => plan.provenBest);
+
+export function PlanResult({ plans }: { plans: MaterialPlan[] }): ReactNode {
+  const {
+    work: { type },
+    words,
+  } = useBench();
+  const { t } = words;
+  const totals = useMemo(() => totalsOf(plans), [plans]);
+  const { bought, onHand, placed, unplaced, cost } = totals;
+  const sentences = [
+    unplaced > 0 && t('cuts.plan.leftOut', { count: unplaced }),
+    onHand > 0 && t('cuts.plan.usesOffcuts', { count: onHand }),
+    unplaced === 0 &&
+      bought > 0 &&
+      isProven(plans) &&
+      t(cost === null ? 'cuts.plan.leastStock' : 'cuts.plan.leastCost'),
+  ];
+  const stats = [
+    { label: t('cuts.plan.yield'), value: words.yield(totals) },
+    { label: t('cuts.tabs.parts'), value: unplaced > 0 ? `${placed} / ${placed + unplaced}` : String(placed) },
+    ...(cost === null ? [] : [{ label: t('cuts.plan.cost'), value: words.money(cost) }]),
+  ];
+  return (
+    <ResultCard
+      label={t('cuts.plan.toBuy')}
+      figure={placed > 0 ? t(`cuts.${type}.count`, { count: bought }) : null}
+      sentence={sentences.filter(Boolean).join(' ')}
+      stats={placed > 0 ? stats : []}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { SPACE } from '@/constants/tokens';
+import { sendToBoardList } from '@/context/cut-lists';
+import { useDraftForm } from '@/context/form';
+import { showToast } from '@/context/notices';
+import { boardRowsOf, shoppingOf, withMaterialSizes } from '@/lib/domain/cut-list/shopping';
+import type { CutMaterial, CutResult } from '@/lib/domain/records/shop';
+
+import { Button } from '../../Button';
+import { Card } from '../../Card';
+import { FormSheet } from '../../FormSheet';
+import { Row, Split } from '../../Layout';
+import { RowBody } from '../../ListRow';
+import { Text } from '../../Text';
+import { toolOf, useBench } from '../bench';
+import { materialFrom, MaterialSizeFields, materialValues } from '../editor/MaterialFields';
+
+type SizesProps = {
+  material: CutMaterial;
+  onSave(sizes: Pick<CutMaterial, 'thickness' | 'width'>): unknown;
+  onClose(): void;
+};
+
+function MissingSizesSheet({ material, onSave, onClose }: SizesProps): ReactNode {
+  const {
+    key,
+    work: { type, units },
+    words: { t },
+  } = useBench();
+  const form = useDraftForm(`cut-sizes:${key}:${material.id}`, materialValues(material));
+  return (
+    <FormSheet
+      title={material.name}
+      form={form}
+      onSave={(typed) => onSave(materialFrom(typed))}
+      onClose={onClose}
+      saveLabel={t('cuts.buy.boardList')}
+    >
+      <Text tone="muted">{t('cuts.buy.needsSizes')}</Text>
+      <MaterialSizeFields form={form} type={type} units={units} required />
+    </FormSheet>
+  );
+}
+
+type Props = {
+  result: CutResult;
+  /** A search is running, so the plan shown is not the saved one yet. */ busy: boolean;
+  onPrice(): unknown;
+};
+
+export function ShoppingCard({ result, busy, onPrice }: Props): ReactNode {
+  const { work, saved, words, change } = useBench();
+  const { t } = words;
+  const { type, units, currency } = work;
+  const [asking, setAsking] = useState<CutMaterial | null>(null);
+  const rows = shoppingOf({ result });
+  if (rows.length === 0) return null;
+
+  async function send(from: CutResult | null): Promise<void> {
+    const shopping = shoppingOf({ result: from });
+    const boards = boardRowsOf(shopping, currency);
+    const lacking = shopping.find(({ thickness, width }) => !thickness || !width);
+    setAsking(from?.inputs.materials.find(({ id }) => id === lacking?.materialId) ?? null);
+    if (!boards) return;
+    const name = saved?.name ?? t(`tools.${toolOf(type).id}.name`);
+    const id = await sendToBoardList({ name, projectId: saved?.projectId ?? null, units, currency, rows: boards });
+    showToast({
+      message: t('cuts.buy.listed'),
+      action: { label: t('common.open'), onPress: () => router.navigate(`/board-lists/${id}`) },
+    });
+  }
+  async function fillIn(id: string, { thickness, width }: Pick<CutMaterial, 'thickness' | 'width'>): Promise<void> {
+    await change((latest) => withMaterialSizes(latest, id, { thickness, width }));
+    await send(withMaterialSizes(work, id, { thickness, width }).result);
+  }
+
+  return (
+    <Card title={t('cuts.buy.title')} testID="shopping" style={{ padding: SPACE.md }}>
+      {rows.map((row, at) => (
+        <Row key={at}>
+          <RowBody
+            title={`${row.qty} × ${words.outline(row)}`}
+            detail={words.boughtMaterial(row)}
+            value={row.price === null ? undefined : words.money(row.price * row.qty)}
+          />
+        </Row>
+      ))}
+      <Split least={140}>
+        <Button
+          look="tinted"
+          icon="cart-outline"
+          label={t('cuts.buy.boardList')}
+          disabled={busy}
+          onPress={() => send(result)}
+        />
+        <Button look="tinted" icon="pricetag-outline" label={t('cuts.buy.price')} disabled={busy} onPress={onPrice} />
+      </Split>
+      {asking && (
+        <MissingSizesSheet
+          key={asking.id}
+          material={asking}
+          onSave={(sizes) => fillIn(asking.id, sizes)}
+          onClose={() => setAsking((open) => (open === asking ? null : open))}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import type { ChangeWork } from '@/context/cut-draft';
+import { deleteCutList, putCutList, updateCutList, useCutList } from '@/context/cut-lists';
+import { showToast } from '@/context/notices';
+import { useText } from '@/context/text';
+import { today } from '@/lib/domain/calendar';
+import type { CutList } from '@/lib/domain/records/shop';
+
+import { goBack } from '../../frame/Header';
+import { MissingRecord } from '../../MissingRecord';
+import { Workbench } from '../Workbench';
+import { DetailsSheet } from './DetailsSheet';
+import { MarkCutSheet } from './MarkCutSheet';
+
+function SavedList({ list }: { list: CutList }): ReactNode {
+  const t = useText();
+  const { id, projectId } = list;
+  const [sheet, setSheet] = useState<'details' | 'markCut' | null>(null);
+  const onClose = (): void => setSheet(null);
+  const change = useCallback<ChangeWork>((update) => updateCutList(id, update), [id]);
+
+  async function duplicate(): Promise<void> {
+    const name = t('cuts.saved.copyName', { name: list.name });
+    const copy = await putCutList({ ...list, id: undefined, name, date: today(), ticks: [], cutAt: null });
+    showToast({ message: t('cuts.saved.duplicated') });
+    router.replace(`/cut-lists/${copy}`);
+  }
+  async function remove(): Promise<void> {
+    await deleteCutList(id);
+    goBack();
+    showToast({
+      message: t('cuts.saved.deleted'),
+      action: { label: t('common.undo'), onPress: () => putCutList(list) },
+    });
+  }
+
+  const isCuttable = list.cutAt === null && !!list.result?.plans.some(({ plan }) => plan.layouts.length > 0);
+  return (
+    <Workbench
+      title={list.name}
+      work={list}
+      saved={list}
+      change={change}
+      next={
+        isCuttable
+          ? { label: t('cuts.done.mark'), icon: 'checkmark-done-outline', onPress: () => setSheet('markCut') }
+          : null
+      }
+      onPrice={() => router.navigate(`/tools/pricing?cutList=${id}`)}
+      menu={[
+        { label: t('cuts.saved.details'), icon: 'create-outline', onPress: () => setSheet('details') },
+        !!projectId && {
+          label: t('cuts.saved.project'),
+          icon: 'hammer-outline',
+          onPress: () => router.navigate(`/projects/${projectId}`),
+        },
+        { label: t('common.duplicate'), icon: 'copy-outline', onPress: duplicate },
+        { label: t('common.delete'), icon: 'trash-outline', danger: true, onPress: remove },
+      ]}
+    >
+      {sheet === 'details' && <DetailsSheet onSave={(details) => updateCutList(id, () => details)} onClose={onClose} />}
+      {sheet === 'markCut' && <MarkCutSheet listId={id} onClose={onClose} />}
+    </Workbench>
+  );
+}
+
+export function CutListScreen({ id }: { id: string }): ReactNode {
+  const t = useText();
+  const list = useCutList(id);
+  return list ? <SavedList key={list.id} list={list} /> : <MissingRecord title={t('cuts.saved.title')} record={list} />;
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useCutListChoices } from '@/context/cut-lists';
+import { useFormats, useText } from '@/context/text';
+import type { CutType } from '@/lib/domain/cut-list/work';
+import { matchesSearch } from '@/lib/domain/text';
+
+import { Badge } from '../../Badge';
+import { EmptyState } from '../../EmptyState';
+import { SearchField } from '../../fields/SearchField';
+import { ListRow } from '../../ListRow';
+import { PagedList } from '../../PagedList';
+import { Screen } from '../../Screen';
+import { toolOf } from '../bench';
+
+/** The saved lists of one tool, or of both. */
+export function CutListsScreen({ type }: { type?: CutType }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const lists = useCutListChoices(type);
+  const [search, setSearch] = useState('');
+  const rows = useMemo(() => lists?.filter(({ name }) => matchesSearch(name, search)), [lists, search]);
+  const tool = toolOf(type ?? 'sheet');
+  const empty = lists?.length ? (
+    <EmptyState icon="search-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />
+  ) : (
+    <EmptyState
+      icon="folder-open-outline"
+      title={t('cuts.saved.emptyTitle')}
+      hint={t('cuts.saved.emptyHint')}
+      action={{ label: t('cuts.plan.make'), onPress: () => router.dismissTo(`/tools/${tool.id}`) }}
+    />
+  );
+  return (
+    <Screen title={t('cuts.saved.title')} hue={tool.hue} scroll={false}>
+      <PagedList
+        rows={rows}
+        header={!!lists?.length && <SearchField label={t('common.search')} onSearch={setSearch} />}
+        empty={empty}
+        renderRow={({ id, name, date, cutAt, type: own }) => (
+          <ListRow
+            card
+            icon={toolOf(own).icon}
+            hue={toolOf(own).hue}
+            title={name}
+            detail={format.date(date)}
+            onPress={() => router.navigate(`/cut-lists/${id}`)}
+          >
+            {cutAt !== null && <Badge hue="green" label={t('cuts.done.badge')} />}
+          </ListRow>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+import { today } from '@/lib/domain/calendar';
+import type { CutDetails } from '@/lib/domain/cut-list/work';
+
+import { DateField } from '../../fields/DateField';
+import { FormField } from '../../fields/FormField';
+import { ProjectPicker } from '../../fields/ProjectPicker';
+import { TextField } from '../../fields/TextField';
+import { FormSheet } from '../../FormSheet';
+import { Split } from '../../Layout';
+import { useBench } from '../bench';
+
+/** Names a list as it is saved, or changes the details of a saved one. */
+export function DetailsSheet({
+  onSave,
+  onClose,
+}: {
+  onSave(details: CutDetails): unknown;
+  onClose(): void;
+}): ReactNode {
+  const {
+    key,
+    saved,
+    words: { t },
+  } = useBench();
+  const { name = '', notes = '', date = today(), projectId = null } = saved ?? {};
+  const form = useDraftForm<CutDetails>(`cut-details:${key}`, { name, notes, date, projectId });
+  return (
+    <FormSheet
+      title={t(saved ? 'cuts.saved.details' : 'cuts.saved.save')}
+      form={form}
+      onSave={(details) => onSave({ ...details, name: details.name.trim() })}
+      onClose={onClose}
+    >
+      <FormField form={form} name="name" as={TextField} required autoFocus={!saved} label={t('common.name')} />
+      <Split>
+        <FormField form={form} name="date" as={DateField} label={t('common.date')} />
+        <FormField form={form} name="projectId" as={ProjectPicker} />
+      </Split>
+      <FormField form={form} name="notes" as={TextField} multiline label={t('common.notes')} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { markCutListAsCut } from '@/context/cut-lists';
+import { showToast } from '@/context/notices';
+import { countParts } from '@/lib/domain/cut-list/edits';
+import { KEEP_FROM } from '@/lib/domain/cut-list/jobs';
+import { offcutKey, offcutsLeftBy, offcutsTaken } from '@/lib/domain/cut-list/offcuts';
+import { storeSize } from '@/lib/domain/numbers/size';
+
+import { Button } from '../../Button';
+import { RowGroup } from '../../Card';
+import { PagedList } from '../../PagedList';
+import { Sheet } from '../../Sheet';
+import { SwitchRow } from '../../SwitchRow';
+import { Text } from '../../Text';
+import { useBench } from '../bench';
+
+export function MarkCutSheet({ listId, onClose }: { listId: string; onClose(): void }): ReactNode {
+  const {
+    work: { type, units, result },
+    words,
+  } = useBench();
+  const { t } = words;
+  const left = useMemo(
+    () => offcutsLeftBy({ type, units, result }).map((offcut) => ({ id: offcutKey(offcut), offcut })),
+    [type, units, result],
+  );
+  const [dropped, setDropped] = useState<Record<string, boolean>>({});
+  const taken = result ? countParts(offcutsTaken(result)) : 0;
+  const least = words.outline({ length: storeSize(KEEP_FROM[units].length), width: storeSize(KEEP_FROM[units].width) });
+
+  async function confirm(): Promise<void> {
+    const kept = left.filter(({ id }) => !dropped[id]).map(({ offcut }) => offcut);
+    await markCutListAsCut(listId, kept);
+    onClose();
+    showToast({ message: t('cuts.done.marked', { qty: countParts(kept) }) });
+  }
+
+  const header = (
+    <>
+      {taken > 0 && <Text>{t('cuts.done.usesUp', { count: taken })}</Text>}
+      <Text tone="muted">{t(left.length > 0 ? 'cuts.done.keep' : 'cuts.done.nothingToKeep', { least })}</Text>
+    </>
+  );
+  return (
+    <Sheet
+      title={t('cuts.done.mark')}
+      scroll={false}
+      onClose={onClose}
+      footer={<Button icon="checkmark" label={t('cuts.done.mark')} onPress={confirm} />}
+    >
+      <PagedList
+        rows={left}
+        header={header}
+        empty={<></>}
+        renderRow={({ id, offcut }) => (
+          <RowGroup>
+            <SwitchRow
+              grouped
+              label={`${offcut.qty} × ${words.outline(offcut)}`}
+              detail={words.material(offcut.material)}
+              value={!dropped[id]}
+              onChange={(kept) => setDropped({ ...dropped, [id]: !kept })}
+            />
+          </RowGroup>
+        )}
+      />
+    </Sheet>
+  );
+}

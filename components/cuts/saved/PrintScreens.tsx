@@ -1,0 +1,37 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { useCutDraft } from '@/context/cut-draft';
+import { useCutList } from '@/context/cut-lists';
+import { useSetting } from '@/context/settings';
+import { useFormats, useText } from '@/context/text';
+import { today } from '@/lib/domain/calendar';
+import type { CutType, CutWork } from '@/lib/domain/cut-list/work';
+import { printPage } from '@/lib/domain/print-page';
+
+import { MissingRecord } from '../../MissingRecord';
+import { PreviewScreen } from '../../PreviewScreen';
+import { toolOf, useCutWords } from '../bench';
+import { PLAN_STYLE, planBody, type PlanHeading } from './print-plan';
+
+function PlanPreview({ work, title, date, notes }: PlanHeading & { work: CutWork }): ReactNode {
+  const [words, format] = [useCutWords(work), useFormats()];
+  const [language, paper] = [useSetting('language'), useSetting('paper')];
+  const page = useMemo(() => {
+    const body = planBody(work, { title, notes, date: format.date(date) }, words);
+    return printPage({ title, language, paper, body, style: PLAN_STYLE });
+  }, [work, title, notes, date, format, words, language, paper]);
+  return <PreviewScreen page={page} hue={toolOf(work.type).hue} />;
+}
+
+export function SavedPrintScreen({ id }: { id: string }): ReactNode {
+  const t = useText();
+  const list = useCutList(id);
+  if (!list) return <MissingRecord title={t('common.preview')} record={list} />;
+  return <PlanPreview work={list} title={list.name} date={list.date} notes={list.notes} />;
+}
+
+export function UnsavedPrintScreen({ type }: { type: CutType }): ReactNode {
+  const t = useText();
+  const { work } = useCutDraft(type);
+  return <PlanPreview work={work} title={t(`tools.${toolOf(type).id}.name`)} date={today()} notes="" />;
+}

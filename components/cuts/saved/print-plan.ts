@@ -1,0 +1,117 @@
+import { drawLayout } from '@/lib/domain/cut-list/drawing';
+import { plansOf } from '@/lib/domain/cut-list/jobs';
+import { layoutViews, legendOf, type LayoutView } from '@/lib/domain/cut-list/layouts';
+import { isOutdated } from '@/lib/domain/cut-list/planning';
+import { PRINT_INKS, strokesOf, turnOf, type Drawing } from '@/lib/domain/cut-list/shapes';
+import { shoppingOf } from '@/lib/domain/cut-list/shopping';
+import { totalsOf } from '@/lib/domain/cut-list/totals';
+import { leftOutOf } from '@/lib/domain/cut-list/unplaced';
+import type { CutWork } from '@/lib/domain/cut-list/work';
+import { sawOrder } from '@/lib/domain/cutting/saw-order';
+import { html, type Html } from '@/lib/domain/html';
+
+import { joined, type CutWords } from '../words';
+
+const DRAWING_WIDTH = 700;
+
+export const PLAN_STYLE = `
+  svg { display: block; width: 100%; max-height: 480pt; margin: 4pt 0 8pt; text-anchor: middle; }
+  ul, ol { margin: 0 0 6pt; padding: 0; columns: 2; column-gap: 18pt; font-size: 9pt; list-style: none; }
+  li { break-inside: avoid; margin-bottom: 2pt; }
+  ol { padding-top: 5pt; border-top: 0.5pt solid #cbd5e1; }
+  .box { display: inline-block; width: 8pt; height: 8pt; margin-right: 2pt; border: 0.8pt solid #000; }
+`;
+
+function svgOf({ width, height, paths, labels }: Drawing): Html {
+  const strokes = strokesOf(PRINT_INKS);
+  const outlines = paths.map(({ paint, d }) => {
+    const { fill, stroke, strokeWidth, strokeDasharray = 'none' } = strokes[paint];
+    return html`<path
+      d="${d}"
+      fill="${fill}"
+      stroke="${stroke}"
+      stroke-width="${strokeWidth}"
+      stroke-dasharray="${strokeDasharray}"
+    />`;
+  });
+  const texts = labels.map(
+    (label) =>
+      html`<text
+        x="${label.x}"
+        y="${label.y}"
+        font-size="${label.size}"
+        font-weight="${label.bold ? 700 : 400}"
+        transform="${turnOf(label)}"
+        >${label.text}</text
+      >`,
+  );
+  return html`<svg aria-hidden="true" viewBox="0 0 ${width} ${height}">${outlines}${texts}</svg>`;
+}
+
+function layoutSection(view: LayoutView, words: CutWords): Html {
+  const { cuts, leftovers } = sawOrder(view.layout, view.job);
+  const { count } = view.layout;
+  const steps = cuts.map((cut) => words.cut(cut, view));
+  return html`<section class="together">
+    <h2>${joined(words.layoutTitle(view), count > 1 && words.t('cuts.plan.alike', { qty: count }))}</h2>
+    <p class="muted">${joined(words.layoutDetail(view), words.leftovers(leftovers))}</p>
+    ${svgOf(drawLayout(view, { width: DRAWING_WIDTH, spell: words.bare, cuts, leftovers }))}
+    <ul>
+      ${legendOf(view).map((row) => html`<li><span class="box"></span> <b>${row.part.key}</b> ${words.legend(row)}</li>`)}
+    </ul>
+    <ol>
+      ${steps.map(({ title, detail }, at) => html`<li><b>${at + 1}. ${title}</b> <span class="muted">${detail}</span></li>`)}
+    </ol>
+  </section>`;
+}
+
+export type PlanHeading = { title: string; date: string; notes: string };
+
+/** The body of a printed plan: what to buy, what is left out, then each layout with its parts and cuts. */
+export function planBody(
+  { type, units, inputs, result }: CutWork,
+  { title, date, notes }: PlanHeading,
+  words: CutWords,
+): Html {
+  const { t } = words;
+  if (!result)
+    return html`<h1>${title}</h1>
+      <p>${t('cuts.plan.emptyTitle')}</p>`;
+  const plans = plansOf(result, units);
+  const totals = totalsOf(plans);
+  const summary = joined(
+    `${t('cuts.plan.toBuy')} ${t(`cuts.${type}.count`, { count: totals.bought })}`,
+    `${t('cuts.plan.yield')} ${words.yield(totals)}`,
+    totals.cost !== null && `${t('cuts.plan.cost')} ${words.money(totals.cost)}`,
+  );
+  const shopping = shoppingOf({ result }).map(
+    (row) =>
+      html`<tr>
+        <td>${row.qty} × ${words.outline(row)}</td>
+        <td>${words.boughtMaterial(row)}</td>
+        <td class="figure">${row.price !== null && words.money(row.price * row.qty)}</td>
+      </tr>`,
+  );
+  const leftOut = plans
+    .flatMap(leftOutOf)
+    .map(
+      (each) =>
+        html`<p><b>${words.legend({ ...each, rotated: false })}</b> ${words.leftOut(each, result.inputs.trim)}</p>`,
+    );
+
+  return html`<h1>${title}</h1>
+    <p class="muted">${joined(date, words.saw(result.inputs))}</p>
+    ${notes && html`<p class="lines">${notes}</p>`}
+    ${isOutdated(result, inputs) && html`<p><b>${t('cuts.plan.outdated')}</b></p>`}
+    <h2>${summary}</h2>
+    <table>
+      ${shopping}
+    </table>
+    ${
+      leftOut.length > 0 &&
+      html`<h2>${t('cuts.plan.leftOut', { count: totals.unplaced })}</h2>
+        ${leftOut}`
+    }
+    ${layoutViews(plans, result.inputs).map((view) => layoutSection(view, words))}
+    <p class="muted">${t('cuts.saw.key')}</p>`;
+}

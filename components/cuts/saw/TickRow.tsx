@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import { SPACE } from '@/constants/tokens';
+import { feel } from '@/context/feel';
+import { useTheme } from '@/context/theme';
+
+import { useCardStyle } from '../../Card';
+import { Icon } from '../../Icon';
+import { Row } from '../../Layout';
+import { RowBody, rowStyle } from '../../ListRow';
+import { Touch } from '../../Touch';
+import { KeyBadge } from '../KeyBadge';
+import { joined } from '../words';
+
+type Props = {
+  badge: string;
+  title: string;
+  detail: string;
+  /** Missing for a cut that finishes no part. */
+  tick?: { label: string; ticked: boolean; onChange(ticked: boolean): unknown };
+  /** A cut's row shows the cut in the diagram; a part's row is its tick. */
+  cut?: { chosen: boolean; onChoose(): void };
+};
+
+export function TickRow({ badge, title, detail, tick, cut }: Props): ReactNode {
+  const { accent } = useTheme();
+  const body = (
+    <>
+      <KeyBadge text={badge} round={!!cut} />
+      <RowBody title={title} detail={detail} />
+    </>
+  );
+  function toggle(): unknown {
+    feel('choose');
+    return tick?.onChange(!tick.ticked);
+  }
+  return (
+    <Row
+      gap="none"
+      align="stretch"
+      testID={cut ? 'cut' : 'placed-part'}
+      style={[useCardStyle(), cut?.chosen && { borderColor: accent.ink }]}
+    >
+      {cut && (
+        <Touch
+          label={joined(badge, title, detail)}
+          onPress={cut.onChoose}
+          style={[rowStyle, { flex: 1 }, tick && { paddingRight: SPACE.none }]}
+        >
+          {body}
+        </Touch>
+      )}
+      {tick && (
+        <Touch
+          role="checkbox"
+          aria-checked={tick.ticked}
+          label={tick.label}
+          repeatable
+          onPress={toggle}
+          style={[rowStyle, !cut && { flex: 1 }]}
+        >
+          {!cut && body}
+          <Icon
+            name={tick.ticked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={32}
+            tone={tick.ticked ? 'success' : 'muted'}
+          />
+        </Touch>
+      )}
+    </Row>
+  );
+}

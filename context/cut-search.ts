@@ -1,0 +1,88 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { withOffcuts } from '@/lib/domain/cut-list/offcuts';
+import { startPlanning, type Planning } from '@/lib/domain/cut-list/planning';
+import type { CutWork } from '@/lib/domain/cut-list/work';
+import type { CutInputs, CutResult } from '@/lib/domain/records/shop';
+
+import type { ChangeWork } from './cut-draft';
+import { reportError } from './notices';
+import { readOffcuts } from './offcuts';
+
+const SLICE_MS = 12;
+const MS_PER_MATERIAL = 3000;
+const MOST_FIRST_MS = 9000;
+const LONGER_MS = 15_000;
+/** Drawing a new plan takes time from the search, so it is done only this often. */
+const REDRAW_MS = 750;
+
+/** The plan as it stands, and when the search will end. */
+export type Running = { result: CutResult; startedAt: number; budget: number };
+
+export type CutSearch = {
+  running: Running | null;
+  /** Saves the first-fit plan at once, then improves it. */
+  plan(inputs: CutInputs): Promise<void>;
+  searchLonger(): void;
+  /** Ends the search and saves the best plan. */
+  stop(): Promise<void>;
+};
+
+export function useCutSearch({ type, units, result }: CutWork, change: ChangeWork): CutSearch {
+  const [running, setRunning] = useState<Running | null>(null);
+  const finish = useRef<(() => Promise<void>) | null>(null);
+  const last = useRef<Planning | null>(null);
+
+  useEffect(() => () => void finish.current?.().catch(reportError), []);
+
+  return useMemo(() => {
+    const stop = async (): Promise<void> => finish.current?.();
+    // Ticks name places in one plan, so they go with it.
+    const keep = (found: CutResult): Promise<void> => change(() => ({ result: found, ticks: [], cutAt: null }));
+
+    function run(planning: Planning, budget: number): void {
+      last.current = planning;
+      if (planning.finished()) return;
+      const [saved, startedAt] = [planning.result(), Date.now()];
+      let drawnAt = startedAt;
+      let timer = setTimeout(slice);
+      function slice(): void {
+        const left = startedAt + budget - Date.now();
+        if (left <= 0 || planning.finished()) return void stop().catch(reportError);
+        planning.advance(Math.min(SLICE_MS, left), left);
+        if (Date.now() - drawnAt > REDRAW_MS) {
+          const found = planning.result();
+          setRunning((shown) => (shown && shown.result !== found ? { ...shown, result: found } : shown));
+          drawnAt = Date.now();
+        }
+        timer = setTimeout(slice);
+      }
+      finish.current = async () => {
+        clearTimeout(timer);
+        finish.current = null;
+        try {
+          if (planning.result() !== saved) await keep(planning.result());
+        } finally {
+          setRunning(null);
+        }
+      };
+      setRunning({ result: saved, startedAt, budget });
+    }
+
+    return {
+      running,
+      stop,
+      async plan(inputs) {
+        await stop();
+        const planning = startPlanning(withOffcuts(inputs, await readOffcuts(type)), units);
+        await keep(planning.result());
+        run(planning, Math.min(planning.result().plans.length * MS_PER_MATERIAL, MOST_FIRST_MS));
+      },
+      searchLonger() {
+        if (!result || finish.current) return;
+        const ours = last.current && JSON.stringify(last.current.result()) === JSON.stringify(result) && last.current;
+        run(ours && !ours.finished() ? ours : startPlanning(result.inputs, units, result, Date.now() % 1e6), LONGER_MS);
+      },
+    };
+  }, [running, type, units, result, change]);
+}
