@@ -174,7 +174,7 @@ test('a cabinet is typed from the keyboard, planned by material, printed and exp
   const view = () => front(page).getByRole('img').locator('svg').getAttribute('viewBox');
   await tap(page, 'Zoom in');
   const zoomed = await view();
-  await front(page).getByRole('img').hover();
+  await front(page).getByRole('img').first().hover();
   await page.mouse.down();
   await page.mouse.move(300, 240, { steps: 6 });
   await page.mouse.up();
