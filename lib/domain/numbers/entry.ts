@@ -17,3 +17,5 @@ export const hasValue = (entry: Entry): boolean => entry !== '' && !isRejected(e
 
 export const sizeFrom = (entry: Entry): Size | null => (hasValue(entry) ? loadSize(entry) : null);
 export const numberFrom = (entry: Entry): Big | null => (hasValue(entry) ? new Big(entry) : null);
+/** Any other entry, whether it holds a decimal or a ratio, as an exact number. */
+export const exactFrom = sizeFrom;

@@ -1,0 +1,58 @@
+import { fold, searchWords } from '../text';
+import { SPECIES, strengthToWeight, WOOD_REGIONS, type Species, type WoodRegion } from './species';
+
+export const WOOD_SORTS = ['name', 'janka', 'region', 'strengthToWeight'] as const;
+export type WoodSort = (typeof WOOD_SORTS)[number];
+
+export type WoodQuery = {
+  search: string;
+  /** Sorting by name puts the best match first while there is a search. */
+  sort: WoodSort;
+  region: WoodRegion | null;
+  /** In lbf. A species without a figure is outside every range. */
+  jankaFrom: number | null;
+  jankaTo: number | null;
+  /** null is every species. */
+  among: string[] | null;
+};
+
+const searchable = (name: string): string => ` ${fold(name).replace(/-/g, ' ')} `;
+
+const INDEX = SPECIES.map((species) => {
+  const names = [species.name, species.scientificName, ...species.otherNames, ...species.synonyms].map(searchable);
+  return { species, names, allNames: names.join('') };
+}).sort((a, b) => (a.allNames < b.allNames ? -1 : 1));
+
+/** Lower is better: a whole name, then a whole word, the start of a word, anywhere; a main name before the others. */
+function rank(names: string[], phrase: string): number {
+  const closeness = (name: string): number =>
+    [name === ` ${phrase} `, name.includes(` ${phrase} `), name.includes(` ${phrase}`), true].indexOf(true);
+  return Math.min(...names.map((name, index) => closeness(name) * 2 + (index < 2 ? 0 : 3)));
+}
+
+const UNKNOWN_LAST = 1;
+
+const SORT_KEYS: Record<Exclude<WoodSort, 'name'>, (species: Species) => number> = {
+  janka: ({ janka }) => (janka ? -Number(janka) : UNKNOWN_LAST),
+  region: ({ region }) => WOOD_REGIONS.indexOf(region),
+  strengthToWeight: (species) => strengthToWeight(species)?.neg().valueOf() ?? UNKNOWN_LAST,
+};
+
+function passes({ id, region, janka }: Species, query: WoodQuery): boolean {
+  if ((query.region && region !== query.region) || (query.among && !query.among.includes(id))) return false;
+  if (query.jankaFrom === null && query.jankaTo === null) return true;
+  return janka !== null && Number(janka) >= (query.jankaFrom ?? 0) && Number(janka) <= (query.jankaTo ?? Infinity);
+}
+
+export function lookUpWood(query: WoodQuery): Species[] {
+  const words = searchWords(searchable(query.search));
+  const found = INDEX.filter(
+    ({ species, allNames }) => passes(species, query) && words.every((word) => allNames.includes(word)),
+  );
+  const keyOf = ({ species, names }: (typeof INDEX)[number]): number =>
+    query.sort === 'name' ? words.length && rank(names, words.join(' ')) : SORT_KEYS[query.sort](species);
+  return found
+    .map((entry, position) => ({ species: entry.species, key: keyOf(entry), position }))
+    .sort((a, b) => a.key - b.key || a.position - b.position)
+    .map(({ species }) => species);
+}
