@@ -76,8 +76,8 @@ export function ResultCard({ label, figure, sentence, stats = [], testID = 'resu
       )}
       {stats.length > 0 && (
         <Row wrap align="stretch">
-          {stats.map((stat) => (
-            <View key={stat.label} style={styles.stat}>
+          {stats.map((stat, index) => (
+            <View key={index} style={styles.stat}>
               <Text type="strong" tone="onAccent">
                 {stat.value}
               </Text>

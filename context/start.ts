@@ -6,6 +6,7 @@ import { readSettings, seedDefaults } from '@/lib/db/settings';
 import { defaultSettings } from '@/lib/domain/shop-defaults';
 import { speak } from '@/lib/i18n/text';
 import { mediaFiles } from '@/lib/platform/files';
+import { reportReturnFromPage } from '@/lib/platform/donate';
 import { readFlags } from '@/lib/platform/flags';
 import { readRegion } from '@/lib/platform/region';
 
@@ -17,6 +18,7 @@ import { draftsLoaded, flagsChanged, settingsChanged, store } from './store';
 
 /** Everything that the first screen needs. It rejects when the database will not open, and leaves the data alone. */
 export async function start(): Promise<void> {
+  reportReturnFromPage();
   const connecting = connect();
   const flags = readFlags().then((found) => store.dispatch(flagsChanged(found)));
   const defaults = defaultSettings(readRegion());

@@ -22,7 +22,7 @@ type Props = EntryFieldProps & {
 const FINEST_PLACES = 6;
 
 // The decimal pad has no minus key.
-const SIGNED_PAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const SIGNED_PAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** The app's one number field. Its value is a `Decimal` entry. */
 export function NumberField({

@@ -1,0 +1,1 @@
+export { DecibelScreen as default } from '@/components/sound/DecibelScreen';

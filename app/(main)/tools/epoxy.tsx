@@ -1,0 +1,1 @@
+export { EpoxyScreen as default } from '@/components/calculators/EpoxyScreen';

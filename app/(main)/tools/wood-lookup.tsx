@@ -1,0 +1,1 @@
+export { WoodLookupScreen as default } from '@/components/wood/WoodLookupScreen';

@@ -1,0 +1,115 @@
+import type Fraction from 'fraction.js';
+import type { ReactNode } from 'react';
+
+import { useFormats, useText } from '@/context/text';
+import { shellacFlakes, splitByRatio } from '@/lib/domain/calculators/mixing';
+import { UNITS } from '@/lib/domain/calculators/units';
+import { exactFrom } from '@/lib/domain/numbers/entry';
+
+import { Card } from '../Card';
+import { Chips, Segmented } from '../Chips';
+import { AmountField } from '../fields/AmountField';
+import { ResultCard } from '../ResultCard';
+import { Text } from '../Text';
+import { ToolScreen } from '../tools/ToolScreen';
+import { UnitToggle } from '../UnitToggle';
+import { Ingredients, NEW_INGREDIENT } from './Ingredients';
+import { useCalculator } from './use-calculator';
+import { useMeasures } from './use-measures';
+
+const MODES = ['shellac', 'custom'] as const;
+const USUAL_CUTS = ['1', '3/2', '2', '3'];
+const START = {
+  mode: 'shellac' as (typeof MODES)[number],
+  cut: '2',
+  volume: '',
+  ingredients: [NEW_INGREDIENT, NEW_INGREDIENT],
+};
+
+type Recipe = { figure: string; amounts: { label: string; value: string }[]; steps: string[] };
+
+export function FinishScreen(): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const { inputs, bind } = useCalculator('finish-mix', START);
+  const { mode, units } = inputs;
+  const measures = useMeasures(units);
+
+  function shellac(volume: Fraction): Recipe | null {
+    const cut = exactFrom(inputs.cut);
+    if (!cut) return null;
+    const values = { flakes: measures.weight(shellacFlakes(cut, volume)), alcohol: measures.volume(volume) };
+    const steps = (['weigh', 'pour', 'dissolve', 'strain'] as const).map((step) =>
+      t(`calculators.finish.shellacSteps.${step}`, values),
+    );
+    return {
+      figure: values.flakes,
+      amounts: [{ label: t('calculators.finish.volumes.shellac'), value: values.alcohol }],
+      steps,
+    };
+  }
+
+  function custom(volume: Fraction): Recipe | null {
+    const parts = inputs.ingredients.flatMap((ingredient) => exactFrom(ingredient.parts) ?? []);
+    if (parts.length < inputs.ingredients.length) return null;
+    const amounts = splitByRatio(volume, parts).map((amount, index) => ({
+      label: inputs.ingredients[index].name.trim() || t('calculators.finish.ingredient', { number: index + 1 }),
+      value: measures.volume(amount),
+    }));
+    return {
+      figure: measures.volume(volume),
+      amounts,
+      steps: [...amounts.map((amount) => t('calculators.finish.measure', amount)), t('calculators.finish.stir')],
+    };
+  }
+
+  const volume = exactFrom(inputs.volume);
+  const recipe = volume && { shellac, custom }[mode](volume);
+  const unit = units === 'metric' ? 'mL' : 'usFluidOunce';
+  const cuts = USUAL_CUTS.map((value) => ({ value, label: `${format.number(String(exactFrom(value)))} lb` }));
+
+  return (
+    <ToolScreen tool="finish-mix">
+      <ResultCard
+        label={t(`calculators.finish.results.${mode}`)}
+        figure={recipe?.figure ?? null}
+        sentence={recipe ? undefined : t('calculators.finish.prompt')}
+        stats={recipe?.amounts}
+      />
+      <UnitToggle {...bind('units')} />
+      <Card>
+        <Segmented
+          label={t('tools.finish-mix.name')}
+          options={MODES.map((value) => ({ value, label: t(`calculators.finish.modes.${value}`) }))}
+          {...bind('mode')}
+        />
+        <AmountField
+          label={t(`calculators.finish.volumes.${mode}`)}
+          suffix={t(`calculators.units.${unit}`)}
+          scale={UNITS.volume[unit]}
+          {...bind('volume')}
+        />
+        {mode === 'shellac' ? (
+          <>
+            <AmountField
+              label={t('calculators.finish.cut')}
+              hint={t('calculators.finish.cutHint')}
+              suffix="lb"
+              {...bind('cut')}
+            />
+            <Chips label={t('calculators.finish.usualCuts')} options={cuts} {...bind('cut')} />
+          </>
+        ) : (
+          <Ingredients {...bind('ingredients')} />
+        )}
+      </Card>
+      {recipe && (
+        <Card title={t('calculators.finish.steps')}>
+          {recipe.steps.map((step, index) => (
+            <Text key={index}>{`${index + 1}. ${step}`}</Text>
+          ))}
+        </Card>
+      )}
+    </ToolScreen>
+  );
+}

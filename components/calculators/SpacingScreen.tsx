@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import { useFormats, useText } from '@/context/text';
+import { MOST_ITEMS, spaceEvenly, type Ends } from '@/lib/domain/calculators/spacing';
+import { numberFrom, sizeFrom } from '@/lib/domain/numbers/entry';
+import type { Size } from '@/lib/domain/numbers/size';
+
+import { Card } from '../Card';
+import { Segmented } from '../Chips';
+import { NumberField } from '../fields/NumberField';
+import { SizeField } from '../fields/SizeField';
+import { FigureLine } from '../FigureLine';
+import { Split } from '../Layout';
+import { ResultCard } from '../ResultCard';
+import { ToolScreen } from '../tools/ToolScreen';
+import { UnitToggle } from '../UnitToggle';
+import { useCalculator } from './use-calculator';
+
+const START = { run: '', width: '', count: '', ends: 'gaps' as Ends };
+
+export function SpacingScreen(): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const { inputs, bind } = useCalculator('spacing', START);
+  const { units } = inputs;
+  const [run, width, count] = [sizeFrom(inputs.run), sizeFrom(inputs.width), numberFrom(inputs.count)];
+  const outcome = run && width && count && spaceEvenly(run, width, count.toNumber(), inputs.ends);
+  const spacing = outcome && 'gap' in outcome ? outcome : null;
+  const spell = (size: Size): string => format.size(size, { units });
+  const fault =
+    outcome && 'fault' in outcome
+      ? t(
+          `calculators.spacing.faults.${outcome.fault}`,
+          'excess' in outcome ? { excess: format.size(outcome.excess, { units, fine: true }) } : {},
+        )
+      : undefined;
+
+  return (
+    <ToolScreen tool="spacing">
+      <ResultCard
+        label={t('calculators.spacing.gap')}
+        figure={spacing && spell(spacing.gap)}
+        sentence={t(spacing ? 'calculators.spacing.measure' : 'calculators.spacing.prompt')}
+        stats={spacing ? [{ label: t('calculators.spacing.pitch'), value: spell(spacing.pitch) }] : []}
+      />
+      <UnitToggle {...bind('units')} />
+      <Card>
+        <SizeField label={t('calculators.spacing.run')} units={units} {...bind('run')} />
+        <Split>
+          <SizeField label={t('calculators.spacing.width')} units={units} allowZero {...bind('width')} />
+          <NumberField
+            label={t('calculators.spacing.count')}
+            allow="positive"
+            places={0}
+            most={String(MOST_ITEMS)}
+            error={fault}
+            {...bind('count')}
+          />
+        </Split>
+        <Segmented
+          label={t('calculators.spacing.ends')}
+          options={(['gaps', 'flush'] as const).map((value) => ({
+            value,
+            label: t(`calculators.spacing.endModes.${value}`),
+          }))}
+          {...bind('ends')}
+        />
+      </Card>
+      {spacing && (
+        <Card title={t('calculators.spacing.centres')} testID="centres">
+          {spacing.centres.map((centre, index) => (
+            <FigureLine key={index} label={`${index + 1}.`} value={spell(centre)} />
+          ))}
+        </Card>
+      )}
+    </ToolScreen>
+  );
+}

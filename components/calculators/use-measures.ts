@@ -1,0 +1,23 @@
+import type Fraction from 'fraction.js';
+
+import { useFormats, useText } from '@/context/text';
+import { convert, type Unit } from '@/lib/domain/calculators/units';
+import { decimalOf, type UnitSystem } from '@/lib/domain/numbers/size';
+
+/** Spells millilitres and grams as a measuring cup and a scale show them. */
+export function useMeasures(units: UnitSystem): Record<'volume' | 'weight', (amount: Fraction) => string> {
+  const t = useText();
+  const format = useFormats();
+  function spell(amount: Fraction, base: Unit, unit: Unit): string {
+    const value = convert(amount, base, unit);
+    const places =
+      unit === 'L'
+        ? 3
+        : [100, 10, 1, 0].findIndex((least) => value.gte(least)) + Number(unit !== base && value.gte(100));
+    return `${format.number(decimalOf(value, places))} ${t(`calculators.units.${unit}`)}`;
+  }
+  return {
+    volume: (amount) => spell(amount, 'mL', units === 'imperial' ? 'usFluidOunce' : amount.gte(1000) ? 'L' : 'mL'),
+    weight: (amount) => spell(amount, 'g', units === 'imperial' ? 'oz' : 'g'),
+  };
+}

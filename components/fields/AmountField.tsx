@@ -1,0 +1,54 @@
+import Fraction from 'fraction.js';
+import type { ReactNode } from 'react';
+
+import { useFormats, useText } from '@/context/text';
+import { parseAmount } from '@/lib/domain/numbers/parse-amount';
+import { decimalOf } from '@/lib/domain/numbers/size';
+
+import { EntryField, type EntryFieldProps, type Verdict } from './EntryField';
+import { SIGNED_PAD } from './NumberField';
+
+type Props = EntryFieldProps & {
+  suffix?: string;
+  /** One of the shown unit in the unit that is stored, so that the unit toggle changes only the display. */
+  scale?: Fraction;
+  allow?: 'positive' | 'zero' | 'negative';
+};
+
+const SHOWN_PLACES = 3;
+
+/** A volume, density or ratio, as a decimal or a fraction. Read its entry with `exactFrom`. */
+export function AmountField({ suffix, scale = new Fraction(1), allow = 'positive', ...field }: Props): ReactNode {
+  const t = useText();
+  const format = useFormats();
+
+  function judge(text: string): Verdict {
+    const reading = parseAmount(text.replace(/^≈/, ''), format.region.separators);
+    if (!reading.ok) return { fault: t(`common.faults.${reading.fault}`, { example: format.number('12.5') }) };
+    const { value, settled } = reading;
+    if (allow === 'positive' && value.lte(0)) return { fault: t('common.fields.positive') };
+    if (allow === 'zero' && value.lt(0)) return { fault: t('common.fields.notNegative') };
+    return {
+      value: value.mul(scale).toFraction(),
+      readAs: settled ? value.toString().replace('.', format.region.separators.decimal) : undefined,
+    };
+  }
+
+  function spell(stored: string): string {
+    const value = new Fraction(stored).div(scale);
+    const shown = decimalOf(value, SHOWN_PLACES);
+    return (value.equals(shown.toFixed()) ? '' : '≈ ') + format.number(shown);
+  }
+
+  const pad = allow === 'negative' ? ({ keyboardType: SIGNED_PAD } as const) : ({ inputMode: 'decimal' } as const);
+  return (
+    <EntryField
+      {...field}
+      {...pad}
+      judge={judge}
+      spell={spell}
+      suffixFor={() => suffix}
+      notation={scale.toFraction()}
+    />
+  );
+}

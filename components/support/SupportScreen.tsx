@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+
+import { useText } from '@/context/text';
+import type { DonationOutcome } from '@/lib/domain/donate';
+import { donate } from '@/lib/platform/donate';
+
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+
+const TONES = { ok: 'success', cancelled: 'accent', failed: 'danger' } as const;
+
+export function SupportScreen(): ReactNode {
+  const t = useText();
+  const [outcome, setOutcome] = useState<DonationOutcome | null>(null);
+  const tiers = donate().listTiers();
+  return (
+    <Screen title={t('support.title')} hue="pink">
+      <EmptyState
+        icon="heart-outline"
+        title={t('support.headline')}
+        hint={t(tiers.length > 0 ? 'support.hint' : 'support.none')}
+      />
+      {tiers.map(({ id, label }) => (
+        <Button key={id} label={label} onPress={async () => setOutcome(await donate().purchase(id))} />
+      ))}
+      {outcome && <Banner tone={TONES[outcome]} message={t(`support.outcomes.${outcome}`)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useSetting } from '@/context/settings';
+import { setFavouriteSpecies, useFavouriteSpecies } from '@/context/species';
+import { useText } from '@/context/text';
+import { SPECIES } from '@/lib/domain/wood/species';
+
+import { Card } from '../Card';
+import { FigureLine } from '../FigureLine';
+import { MissingRecord } from '../MissingRecord';
+import { ResultCard } from '../ResultCard';
+import { Text } from '../Text';
+import { ToolScreen } from '../tools/ToolScreen';
+import { UnitToggle } from '../UnitToggle';
+import { GrainPhotos } from './GrainPhotos';
+import { useWoodFigures, WOOD_FIGURES } from './use-wood-figures';
+import { WoodCredits } from './WoodCredits';
+
+export function SpeciesScreen(): ReactNode {
+  const t = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [units, setUnits] = useState(useSetting('units'));
+  const figureOf = useWoodFigures(units);
+  const starred = !!useFavouriteSpecies()?.includes(id);
+  const species = SPECIES.find((candidate) => candidate.id === id);
+  if (!species) return <MissingRecord title={t('tools.wood-lookup.name')} record={null} />;
+
+  const { name, scientificName, family, otherNames, synonyms } = species;
+  const star = {
+    icon: starred ? 'star' : 'star-outline',
+    label: t(starred ? 'common.unstar' : 'common.star', { name }),
+    onPress: () => setFavouriteSpecies(id, !starred),
+  } as const;
+  return (
+    <ToolScreen tool="wood-lookup" title={name} action={star}>
+      <ResultCard
+        label={t('wood.figures.janka')}
+        figure={species.janka && figureOf(species, 'janka')}
+        sentence={[scientificName, family, species.isGroup && t('wood.group')].filter(Boolean).join(' · ')}
+        stats={[{ label: t('wood.region'), value: t(`wood.regions.${species.region}`) }]}
+      />
+      <UnitToggle value={units} onChange={setUnits} />
+      <Card>
+        {WOOD_FIGURES.map((figure) => (
+          <FigureLine key={figure} label={t(`wood.figures.${figure}`)} value={figureOf(species, figure)} />
+        ))}
+        <Text type="caption" tone="muted">
+          {t('wood.caveat')}
+        </Text>
+      </Card>
+      <GrainPhotos speciesId={id} />
+      {otherNames.length + synonyms.length > 0 && (
+        <Card title={t('wood.otherNames')}>
+          <Text>{[...otherNames, ...synonyms].join(', ')}</Text>
+        </Card>
+      )}
+      <WoodCredits />
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useSetting } from '@/context/settings';
+import { setFavouriteSpecies, useFavouriteSpecies } from '@/context/species';
+import { useText } from '@/context/text';
+import { exactFrom } from '@/lib/domain/numbers/entry';
+import { lookUpWood, WOOD_SORTS, type WoodSort } from '@/lib/domain/wood/lookup';
+
+import { Chip } from '../Chips';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../fields/SearchField';
+import { Row } from '../Layout';
+import { ListRow } from '../ListRow';
+import { MenuSheet } from '../MenuSheet';
+import { PagedList } from '../PagedList';
+import { StarButton } from '../StarButton';
+import { Text } from '../Text';
+import { ToolScreen } from '../tools/ToolScreen';
+import { useWoodFigures } from './use-wood-figures';
+import { NO_FILTER, WoodFilterSheet } from './WoodFilterSheet';
+
+export function WoodLookupScreen(): ReactNode {
+  const t = useText();
+  const figureOf = useWoodFigures(useSetting('units'));
+  const favourites = useFavouriteSpecies();
+  const [search, setSearch] = useState('');
+  const [sort, setSort] = useState<WoodSort>('name');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [starredOnly, setStarredOnly] = useState(false);
+  const [open, setOpen] = useState<'filter' | 'sort' | null>(null);
+
+  const rows = useMemo(() => {
+    const [jankaFrom, jankaTo] = [filter.jankaFrom, filter.jankaTo].map((entry) => exactFrom(entry)?.valueOf() ?? null);
+    return lookUpWood({
+      search,
+      sort,
+      region: filter.region,
+      jankaFrom,
+      jankaTo,
+      among: starredOnly ? (favourites ?? []) : null,
+    });
+  }, [search, sort, filter, starredOnly, favourites]);
+  const filters = Object.values(filter).filter(Boolean).length;
+
+  const header = (
+    <>
+      <SearchField label={t('wood.search')} onSearch={setSearch} />
+      <Row wrap>
+        <Chip
+          icon="star-outline"
+          label={t('tools.groups.favourites')}
+          selected={starredOnly}
+          onPress={() => setStarredOnly(!starredOnly)}
+        />
+        <Chip
+          icon="options-outline"
+          label={t('wood.filter') + (filters ? ` (${filters})` : '')}
+          onPress={() => setOpen('filter')}
+        />
+        <Chip icon="swap-vertical-outline" label={t(`wood.sorts.${sort}`)} onPress={() => setOpen('sort')} />
+      </Row>
+      <Text type="label" tone="muted">
+        {t('wood.found', { count: rows.length })}
+      </Text>
+    </>
+  );
+
+  return (
+    <ToolScreen tool="wood-lookup" scroll={false}>
+      <PagedList
+        rows={rows}
+        header={header}
+        empty={<EmptyState icon="leaf-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />}
+        renderRow={(species) => (
+          <ListRow
+            card
+            title={species.name}
+            detail={`${species.scientificName} · ${t(`wood.regions.${species.region}`)}`}
+            value={figureOf(species, sort === 'strengthToWeight' ? sort : 'janka')}
+            onPress={() => router.navigate(`/species/${species.id}`)}
+            actions={
+              <StarButton
+                name={species.name}
+                value={!!favourites?.includes(species.id)}
+                onChange={(starred) => setFavouriteSpecies(species.id, starred)}
+              />
+            }
+          />
+        )}
+      />
+      {open === 'filter' && (
+        <WoodFilterSheet filter={filter} onChange={setFilter} found={rows.length} onClose={() => setOpen(null)} />
+      )}
+      {open === 'sort' && (
+        <MenuSheet
+          title={t('wood.sort')}
+          items={WOOD_SORTS.map((choice) => ({
+            label: t(`wood.sorts.${choice}`),
+            icon: choice === sort ? 'radio-button-on' : 'radio-button-off',
+            onPress: () => setSort(choice),
+          }))}
+          onClose={() => setOpen(null)}
+        />
+      )}
+    </ToolScreen>
+  );
+}

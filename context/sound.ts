@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { listReadings } from '@/lib/db/decibel-readings';
+import { decibelReadings } from '@/lib/db/schema';
+import type { Unsaved } from '@/lib/domain/records/fields';
+import type { DecibelReading } from '@/lib/domain/records/shop';
+import { createLevelMeter, type Weighting } from '@/lib/domain/sound/level-meter';
+import { streamSamples } from '@/lib/platform/sample-stream';
+
+import { database } from './database';
+import { usePagedQuery, type Paged } from './query';
+
+export const useReadings = (): Paged<DecibelReading> => usePagedQuery(listReadings, []);
+
+export const saveReading = (reading: Unsaved<DecibelReading>): Promise<string> =>
+  database().write((tx) => tx.put(decibelReadings, reading));
+
+export const deleteReading = (id: string): Promise<void> => database().write((tx) => tx.remove(decibelReadings, id));
+
+export type Listening = {
+  levels: { now: number; peak: number; weighting: Weighting } | null;
+  fault: 'denied' | 'unavailable' | null;
+};
+
+/** Holds the microphone while `on`, and lets go when the screen is left or the app is put away. */
+export function useSoundLevel(on: boolean, weighting: Weighting, onEnd: () => void): Listening {
+  const [state, setState] = useState<Listening>({ levels: null, fault: null });
+  const shown = useIsFocused();
+
+  useEffect(() => {
+    if (!on) return;
+    if (!shown) return onEnd();
+    let hear: ((samples: Float32Array) => void) | undefined;
+    let peak = 0;
+    const show = (now: number): void =>
+      setState({ levels: { now, peak: (peak = Math.max(peak, now)), weighting }, fault: null });
+    const fail = (fault: Listening['fault']): null => {
+      setState({ levels: null, fault });
+      onEnd();
+      return null;
+    };
+    const opening = streamSamples((samples, sampleRate) =>
+      (hear ??= createLevelMeter(sampleRate, weighting, show))(samples),
+    ).then(
+      (stop) => stop ?? fail('denied'),
+      () => fail('unavailable'),
+    );
+    // Android's permission dialog also backgrounds the app, so this waits until sound has arrived.
+    const watching = AppState.addEventListener('change', (next) => next === 'background' && hear && onEnd());
+    return () => {
+      watching.remove();
+      void opening.then((stop) => stop?.());
+    };
+  }, [on, shown, weighting, onEnd]);
+
+  return state;
+}
