@@ -52,18 +52,19 @@ export type EditorStart = {
 };
 
 async function readStart(q: Reader, { kind, client, project, from, mode }: EditorTask): Promise<EditorStart | null> {
-  if (!from) {
+  const source = from ? await findRecord(q, documents, from) : null;
+  if (!source) {
+    // An unfinished copy outlives its original, with whatever was typed into it.
+    if (mode === 'edit') return null;
     const blank = blankContent(kind, currentSettings(), today());
     const linked = project ? await findRecord(q, projects, project) : null;
     const links = { clientId: client ?? linked?.clientId ?? '', projectId: linked?.id ?? null };
     return { content: { ...blank, ...links, currency: linked?.currency ?? blank.currency }, source: null, paid: 0 };
   }
-  const source = await findRecord(q, documents, from);
-  if (!source) return null;
   const content = contentOf(source);
-  if (mode === 'edit') return { content, source, paid: Math.min(await paidOn(q, from), source.total) };
+  if (mode === 'edit') return { content, source, paid: Math.min(await paidOn(q, source.id), source.total) };
   const renewed = { ...content, ...redated(content, today()) };
-  if (mode === 'replace') return { content: renewed, source, paid: await paidOn(q, from) };
+  if (mode === 'replace') return { content: renewed, source, paid: await paidOn(q, source.id) };
   // New ids, or a copy would claim the change orders that the original bills.
   return { content: { ...renewed, lines: content.lines.map((line) => ({ ...line, id: newId() })) }, source, paid: 0 };
 }
@@ -74,9 +75,9 @@ export const useEditorStart = (task: EditorTask): EditorStart | null | undefined
 export const finishEditing = ({ from, mode }: EditorTask, content: DocumentContent): Promise<string> =>
   database().write(async (tx) => {
     if (from && mode === 'replace') return replaceInvoice(tx, from, content);
-    if (!from || mode !== 'edit') return createDocument(tx, content, mode === 'revise' ? from : null);
-    await editDocument(tx, from, content);
-    return from;
+    if (from && mode === 'edit') return editDocument(tx, from, content).then(() => from);
+    const revised = from && mode === 'revise' ? await findRecord(tx.q, documents, from) : null;
+    return createDocument(tx, content, revised?.id);
   });
 
 export type Unfinished = { key: string; task: EditorTask; form: Partial<DocumentForm> };

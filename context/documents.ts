@@ -2,13 +2,8 @@ import * as documentActions from '@/lib/actions/billing/documents';
 import * as invoiceActions from '@/lib/actions/billing/invoices';
 import * as paymentActions from '@/lib/actions/billing/payments';
 import * as quoteActions from '@/lib/actions/billing/quotes';
-import {
-  listPastLines,
-  listUnbilledChangeOrders,
-  readDocumentView,
-  type ChangeOrderScope,
-  type DocumentView,
-} from '@/lib/db/documents';
+import { listPastLines, readDocumentView, type DocumentView } from '@/lib/db/documents';
+import { listUnbilledChangeOrders, type ChangeOrderScope } from '@/lib/db/documents-change-orders';
 import {
   listAllPayments,
   listIssuedInvoices,

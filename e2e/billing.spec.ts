@@ -184,3 +184,29 @@ test('an issued invoice is edited on purpose, replaced, and never deleted', asyn
   await choose(page, 'Overdue');
   await expect(rows(page)).toHaveText([/INV-0003.*Partial.*Overdue/, /INV-0002.*Unpaid.*Overdue/]);
 });
+
+// Late in Los Angeles it is already tomorrow in UTC, and early in Auckland it is still yesterday.
+for (const [timezoneId, moment] of [
+  ['America/Los_Angeles', '2027-03-01T23:30:00-08:00'],
+  ['Pacific/Auckland', '2027-03-01T00:30:00+13:00'],
+]) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+    test('dates stay as they are, however often they are saved', async ({ page }) => {
+      await page.clock.install({ time: new Date(moment) });
+      await open(page, '/documents/new?kind=invoice');
+      await addClientInline(page, 'Harbor Café');
+      await addLine(page, { description: 'Shelf', price: '90' });
+      await saveDocument(page);
+      await issueInvoice(page);
+      for (const note of ['One', 'Two', 'Three']) {
+        await chooseAction(page, 'Edit');
+        await confirm(page);
+        await fill(page, { 'Notes for the client': note });
+        await saveDocument(page);
+        await expect(front(page)).toContainText(note);
+      }
+      await expect(front(page)).toContainText('03/01/2027 · due 03/31/2027');
+    });
+  });
+}

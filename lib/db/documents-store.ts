@@ -1,35 +1,21 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { checkedTotals } from '@/lib/domain/billing/content';
 import { totalsOf } from '@/lib/domain/billing/totals';
 import { sumOf } from '@/lib/domain/numbers/money';
 import type { BillingDocument } from '@/lib/domain/records/billing';
-import { Refusal } from '@/lib/domain/refusal';
 import { fold } from '@/lib/domain/text';
 
 import { readCurrentParties, type Parties } from './documents';
+import { linkChangeOrders } from './documents-change-orders';
 import { paidOn } from './payments';
 import { findRecord, requireRecord } from './querying';
-import { changeOrders, documents, projects } from './schema';
+import { documents, projects } from './schema';
 import type { Writer } from './writer';
 
 type Storable = Omit<BillingDocument, 'stamp' | 'total' | 'searchKey' | keyof Parties>;
 
 const SEARCHED_CHARACTERS = 300;
-
-/** Marks the change orders that a document's lines bill, and frees those that it no longer does. */
-export async function linkChangeOrders(tx: Writer, documentId: string, lineIds: string[]): Promise<void> {
-  const touched = await tx.q
-    .select()
-    .from(changeOrders)
-    .where(or(eq(changeOrders.billedDocumentId, documentId), inArray(changeOrders.id, lineIds)));
-  for (const { id, description, billedDocumentId } of touched) {
-    if (!lineIds.includes(id)) await tx.update(changeOrders, id, { billedDocumentId: null, billedLineId: null });
-    else if (billedDocumentId === null)
-      await tx.update(changeOrders, id, { billedDocumentId: documentId, billedLineId: id });
-    else if (billedDocumentId !== documentId) throw new Refusal('billing.errors.alreadyBilled', { description });
-  }
-}
 
 /** A project's quoted total is its accepted quotes before tax, like the change orders that are added to it. */
 export async function refreshQuotedTotal(
@@ -64,8 +50,7 @@ export async function storeDocument(tx: Writer, document: Storable, freshParties
   const searchKey = fold(Array.from(words.join(' ')).slice(0, SEARCHED_CHARACTERS).join(''));
   const projectId = document.projectId && ((await findRecord(tx.q, projects, document.projectId))?.id ?? null);
   await tx.put(documents, { ...document, projectId, seller, buyer, total, searchKey });
-  if (document.kind === 'invoice')
-    await linkChangeOrders(tx, document.id, document.voidedAt === null ? document.lines.map(({ id }) => id) : []);
+  if (document.kind === 'invoice') await linkChangeOrders(tx, document.id, before, document);
   await refreshQuotedTotal(tx, before);
   await refreshQuotedTotal(tx, document);
 }

@@ -1,17 +1,16 @@
-import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { partyOf, sellerOf } from '@/lib/domain/billing/content';
 import { distinctLines } from '@/lib/domain/billing/lines';
 import type { Standing } from '@/lib/domain/billing/status';
 import { sumOf } from '@/lib/domain/numbers/money';
 import type { BillingDocument, LineItem, Payment } from '@/lib/domain/records/billing';
-import type { ChangeOrder } from '@/lib/domain/records/projects';
 
 import type { Reader } from './database';
 import { NEWEST_FIRST, SHARES_NUMBER } from './documents-list';
 import { listPayments } from './payments';
 import { findRecord, requireRecord } from './querying';
-import { changeOrders, clients, documents, projects } from './schema';
+import { clients, documents, projects } from './schema';
 import { readSettings } from './settings';
 
 export type Parties = Pick<BillingDocument, 'seller' | 'buyer'>;
@@ -87,26 +86,6 @@ export async function readDocumentView(q: Reader, id: string): Promise<DocumentV
     invoice: document.kind === 'quote' ? await findInvoiceOf(q, id) : null,
     partiesChanged: JSON.stringify(parties) !== JSON.stringify(current),
   };
-}
-
-export type ChangeOrderScope = {
-  projectId: string | null;
-  currency: string;
-  /** Counts what this invoice bills as free. */ invoiceId?: string;
-};
-
-/** A project's approved change orders that no invoice bills. */
-export async function listUnbilledChangeOrders(
-  q: Reader,
-  { projectId, currency, invoiceId = '' }: ChangeOrderScope,
-): Promise<ChangeOrder[]> {
-  if (!projectId || (await findRecord(q, projects, projectId))?.currency !== currency) return [];
-  const free = or(isNull(changeOrders.billedDocumentId), eq(changeOrders.billedDocumentId, invoiceId));
-  return q
-    .select()
-    .from(changeOrders)
-    .where(and(eq(changeOrders.projectId, projectId), eq(changeOrders.approved, true), free))
-    .orderBy(changeOrders.date, changeOrders.description);
 }
 
 const REMEMBERED_DOCUMENTS = 100;

@@ -43,7 +43,7 @@ export function printPage({ title, language, paper, body, style = '' }: PagePart
         ${sheet}
       </head>
       <body>
-        <main>${body}</main>
+        <main aria-label="${title}">${body}</main>
       </body>
     </html>`;
   return { title, paper, markup: page.markup };

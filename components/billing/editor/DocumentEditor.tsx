@@ -17,6 +17,7 @@ import { Screen } from '../../Screen';
 import { KIND_LOOKS } from '../DocumentListRow';
 import { titleOf } from '../wording';
 import { AdjustmentFields } from './AdjustmentFields';
+import { DefaultsOffer } from './DefaultsOffer';
 import { HeadFields } from './HeadFields';
 import { LinesSection } from './LinesSection';
 import { EditorFooter, LiveTotals } from './LiveTotals';
@@ -66,6 +67,7 @@ export function DocumentEditor({ task, start }: { task: EditorTask; start: Edito
       <HeadFields form={form} />
       <LinesSection form={form} draftKey={key} invoiceId={(edited ?? replaced)?.id} />
       <AdjustmentFields form={form} />
+      <DefaultsOffer form={form} />
       <LiveTotals form={form} paid={start.paid} />
       <Card>
         <FormField form={form} name="notes" as={TextField} multiline label={t('billing.editor.notes')} />

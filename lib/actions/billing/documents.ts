@@ -1,6 +1,7 @@
 import { findInvoiceOf } from '@/lib/db/documents';
+import { linkChangeOrders } from '@/lib/db/documents-change-orders';
 import { retireQuoteNumber, takeNumber } from '@/lib/db/documents-numbers';
-import { changeDocument, linkChangeOrders, refreshQuotedTotal, storeDocument } from '@/lib/db/documents-store';
+import { changeDocument, refreshQuotedTotal, storeDocument } from '@/lib/db/documents-store';
 import { paidOn } from '@/lib/db/payments';
 import { requireRecord } from '@/lib/db/querying';
 import { documents } from '@/lib/db/schema';
@@ -50,7 +51,7 @@ export async function deleteDocument(tx: Writer, id: string): Promise<void> {
   if (await findInvoiceOf(tx.q, id)) throw new Refusal('billing.errors.invoiced');
   if ((await paidOn(tx.q, id)) > 0) throw new Refusal('billing.errors.hasPayments');
   if (document.number) await retireQuoteNumber(tx, document.number);
-  await linkChangeOrders(tx, id, []);
+  await linkChangeOrders(tx, id, document, null);
   await tx.remove(documents, id);
   await refreshQuotedTotal(tx, document);
 }

@@ -1,4 +1,4 @@
-import { listUnbilledChangeOrders } from '@/lib/db/documents';
+import { listUnbilledChangeOrders } from '@/lib/db/documents-change-orders';
 import { clients, documents, payments } from '@/lib/db/schema';
 import { readSettings, writeSettings } from '@/lib/db/settings';
 import { flagsOf, statusOf } from '@/lib/domain/billing/status';
@@ -136,4 +136,14 @@ test('a shared number and an overpayment left by a sync are flagged and can be m
   await shop.run(renumberDocument, theirs);
   await shop.pay(theirs, 2000, { id: payment });
   expect([await flags(mine), await flags(theirs)]).toEqual([[], []]);
+});
+
+test('a change order that two phones billed stays billed while either invoice stands', async () => {
+  const order = await shop.changeOrder(38500);
+  const billing = line('385', { id: order });
+  const [mine, theirs] = [await shop.invoice([billing]), await shop.invoice([line('385')])];
+  await shop.db.write((tx) => tx.update(documents, theirs, { lines: [billing] }));
+  await shop.run(renumberDocument, theirs);
+  await shop.run(voidInvoice, mine);
+  await expect(shop.draft('invoice', [billing])).rejects.toThrow('alreadyBilled');
 });

@@ -1,4 +1,4 @@
-import { listUnbilledChangeOrders } from '@/lib/db/documents';
+import { listUnbilledChangeOrders } from '@/lib/db/documents-change-orders';
 import { takeNumber } from '@/lib/db/documents-numbers';
 import { changeDocument } from '@/lib/db/documents-store';
 import { paidOn } from '@/lib/db/payments';

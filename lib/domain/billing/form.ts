@@ -1,23 +1,29 @@
 import { hasValue, type Entry } from '../numbers/entry';
-import type { Portion } from '../records/billing';
+import type { Portion, Tax } from '../records/billing';
 import type { DocumentContent } from './content';
+
+export type TaxFields = { firstTaxName: string; firstTaxRate: Entry; secondTaxName: string; secondTaxRate: Entry };
 
 /** A document as its editor holds it: flat, and with room for what is half typed. */
 export type DocumentForm = Pick<
   DocumentContent,
   'kind' | 'projectId' | 'issueDate' | 'currency' | 'lines' | 'notes' | 'terms'
-> & {
-  clientId: string | null;
-  dueDate: string;
-  discountKind: Portion['kind'];
-  discount: Entry;
-  depositKind: Portion['kind'];
-  deposit: Entry;
-  firstTaxName: string;
-  firstTaxRate: Entry;
-  secondTaxName: string;
-  secondTaxRate: Entry;
-};
+> &
+  TaxFields & {
+    clientId: string | null;
+    dueDate: string;
+    discountKind: Portion['kind'];
+    discount: Entry;
+    depositKind: Portion['kind'];
+    deposit: Entry;
+  };
+
+export const taxFieldsOf = (taxes: Tax[]): TaxFields => ({
+  firstTaxName: taxes[0]?.name ?? '',
+  firstTaxRate: taxes[0]?.rate ?? '',
+  secondTaxName: taxes[1]?.name ?? '',
+  secondTaxRate: taxes[1]?.rate ?? '',
+});
 
 export const formOf = ({ clientId, dueDate, discount, deposit, taxes, ...same }: DocumentContent): DocumentForm => ({
   ...same,
@@ -27,10 +33,7 @@ export const formOf = ({ clientId, dueDate, discount, deposit, taxes, ...same }:
   discount: discount?.value ?? '',
   depositKind: deposit?.kind ?? 'percent',
   deposit: deposit?.value ?? '',
-  firstTaxName: taxes[0]?.name ?? '',
-  firstTaxRate: taxes[0]?.rate ?? '',
-  secondTaxName: taxes[1]?.name ?? '',
-  secondTaxRate: taxes[1]?.rate ?? '',
+  ...taxFieldsOf(taxes),
 });
 
 const portionFrom = (kind: Portion['kind'], value: Entry): Portion | null =>
