@@ -1,5 +1,5 @@
 import type { DocumentView } from '@/context/documents';
-import { statusOf } from '@/lib/domain/billing/status';
+import { balanceOf, statusOf } from '@/lib/domain/billing/status';
 import { totalsOf, type Totals } from '@/lib/domain/billing/totals';
 import { html, type Html } from '@/lib/domain/html';
 import { printPage, type PrintPage } from '@/lib/domain/print-page';
@@ -20,6 +20,13 @@ const UNTAXED_MARK = '*';
 
 const paragraph = (text: string, look = ''): Html | false => !!text && html`<p class="lines ${look}">${text}</p>`;
 
+const remark = (heading: string, text: string): Html | false =>
+  !!text &&
+  html`<div class="remark">
+    <h2>${heading}</h2>
+    ${paragraph(text)}
+  </div>`;
+
 const contactLines = ({ address, phone, email }: Party, last = ''): string =>
   [address, [phone, email].filter(Boolean).join(' · '), last].filter(Boolean).join('\n');
 
@@ -35,9 +42,9 @@ function letterhead(document: DocumentView, options: PageOptions): Html {
   const stamp = stampOf(document, options);
   const taxNumber = seller.taxNumber && t('billing.pdf.taxNumber', { number: seller.taxNumber });
   return html`<div class="split top">
-    <div>
-      ${logo && html`<img class="logo" src="${logo}" alt="" />`} ${paragraph(seller.name, 'seller')}
-      ${paragraph(contactLines(seller, taxNumber), 'muted')}
+    <div class="from">
+      ${logo && html`<img class="logo" src="${logo}" alt="" />`}
+      <div>${paragraph(seller.name, 'seller')} ${paragraph(contactLines(seller, taxNumber), 'muted')}</div>
     </div>
     <div class="title">
       <h1>${t(`billing.kind.${document.kind}`)}</h1>
@@ -51,7 +58,6 @@ function addressBlock(document: DocumentView, { t, format }: Voice): Html {
   const facts = [
     [t('common.date'), format.date(document.issueDate)],
     [t(`billing.due.${kind}`), dueDate && format.date(dueDate)],
-    [t('common.project'), document.projectName],
     [t(kind === 'quote' ? 'billing.pdf.revises' : 'billing.kind.quote'), document.sourceQuote?.number],
   ];
   return html`<div class="split parties">
@@ -95,6 +101,11 @@ function sumsBlock(document: DocumentView, totals: Totals, voice: Voice): Html {
   const { t, format } = voice;
   const { currency, taxes, lines } = document;
   const someUntaxed = taxes.length > 0 && lines.some(({ taxable }) => !taxable);
+  const footnotes = [
+    someUntaxed && `${UNTAXED_MARK} ${t('billing.line.untaxed')}`,
+    t('billing.pdf.currency', { currency }),
+  ];
+  const closed = balanceOf(document) <= 0;
   const rows = printedSums(document, totals, voice).map(
     ({ label, amount, look }) =>
       html`<div class="pair ${look}">
@@ -102,9 +113,9 @@ function sumsBlock(document: DocumentView, totals: Totals, voice: Voice): Html {
       </div>`,
   );
   return html`<div class="split sums together">
-    <div class="aside muted">
-      ${someUntaxed && paragraph(`${UNTAXED_MARK} ${t('billing.line.untaxed')}`)}
-      ${paragraph(t('billing.pdf.currency', { currency }))}
+    <div>
+      ${paragraph(footnotes.filter(Boolean).join(' · '), 'footnote muted')}
+      ${!closed && remark(t('billing.pdf.howToPay'), document.seller.paymentInstructions)}
     </div>
     <div class="pairs">${rows}</div>
   </div>`;
@@ -114,24 +125,13 @@ function sumsBlock(document: DocumentView, totals: Totals, voice: Voice): Html {
 export function documentPage(document: DocumentView, options: PageOptions): PrintPage {
   const { t, language, paper } = options;
   const totals = totalsOf(document);
-  const remarks = [
-    [t('common.notes'), document.notes],
-    [t('billing.pdf.howToPay'), document.voidedAt === null ? document.seller.paymentInstructions : ''],
-    [t('billing.terms'), document.terms],
-  ].map(
-    ([heading, text]) =>
-      text &&
-      html`<div class="remark">
-        <h2>${heading}</h2>
-        ${paragraph(text)}
-      </div>`,
-  );
   const blocks = [
     letterhead(document, options),
     addressBlock(document, options),
     lineTable(document, totals, options),
     sumsBlock(document, totals, options),
-    remarks,
+    remark(t('common.notes'), document.notes),
+    remark(t('billing.terms'), document.terms),
   ];
   return printPage({
     title: `${titleOf(document, t)} - ${document.buyer.name}`,

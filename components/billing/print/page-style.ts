@@ -6,7 +6,8 @@ export const DOCUMENT_STYLE = `
   .split { display: flex; justify-content: space-between; align-items: flex-start; gap: 28pt; }
   .split > * { min-width: 0; }
   .top { padding-bottom: 14pt; border-bottom: 2.5pt solid ${ACCENT}; }
-  .logo { display: block; max-width: 170pt; max-height: 60pt; margin-bottom: 8pt; }
+  .from { display: flex; flex: 1; flex-wrap: wrap; align-items: flex-start; gap: 8pt 14pt; }
+  .logo { max-width: 170pt; max-height: 68pt; }
   .seller { font-size: 14pt; font-weight: 700; line-height: 1.25; }
   .title { flex: none; max-width: 48%; text-align: right; }
   h1 { margin: 0; color: ${ACCENT}; font-size: 26pt; line-height: 1.1; letter-spacing: -0.01em; }
@@ -30,7 +31,7 @@ export const DOCUMENT_STYLE = `
   th:last-child, td:last-child { padding-right: 0; }
   td.quantity { min-width: 54pt; text-align: right; }
   .sums { margin-top: 8pt; }
-  .sums .pairs { width: 54%; }
-  .aside { padding-top: 2.5pt; font-size: 8.5pt; }
+  .sums .pairs { width: 52%; }
+  .footnote { padding-top: 4pt; font-size: 8.5pt; }
   .remark { margin-top: 16pt; font-size: 9.5pt; break-inside: avoid; }
 `;
