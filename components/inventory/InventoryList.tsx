@@ -1,5 +1,78 @@
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { useCustomFields } from '@/context/custom-fields';
+import { useItems, useLowStockCount } from '@/context/inventory';
+import { useText } from '@/context/text';
+import { CATEGORIES } from '@/lib/domain/inventory/stock';
+import type { InventoryItem } from '@/lib/domain/records/inventory';
+
+import { Chip, ChipStrip } from '../Chips';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../fields/SearchField';
+import { PagedList } from '../PagedList';
+import { ItemCard } from './ItemCard';
+import { ItemSheet } from './ItemSheet';
 
 export function InventoryList(): ReactNode {
-  return null;
+  const t = useText();
+  const low = useLocalSearchParams().low === '1';
+  const [search, setSearch] = useState('');
+  const [category, setCategory] = useState<InventoryItem['category'] | null>(null);
+  const [editing, setEditing] = useState<InventoryItem | 'new' | null>(null);
+  // An item being restocked stays among the low ones, or the next tap would land on its neighbour.
+  const { stepped } = useMemo(() => ({ low, stepped: new Set<string>() }), [low]);
+  const { rows, loadMore } = useItems({ search, category, low }, stepped);
+  const lowCount = useLowStockCount();
+  const fields = useCustomFields();
+  const add = { label: t('inventory.add'), onPress: () => setEditing('new') };
+
+  const filters = (
+    <>
+      <SearchField label={t('inventory.search')} onSearch={setSearch} />
+      <ChipStrip>
+        <Chip
+          icon="warning-outline"
+          label={`${t('inventory.low')} (${lowCount})`}
+          selected={low}
+          onPress={() => router.setParams({ low: low ? undefined : '1' })}
+        />
+        {CATEGORIES.map((value) => (
+          <Chip
+            key={value}
+            label={t(`inventory.categories.${value}`)}
+            selected={value === category}
+            onPress={() => setCategory(value === category ? null : value)}
+          />
+        ))}
+      </ChipStrip>
+    </>
+  );
+  const empty =
+    search || category || low ? (
+      <EmptyState icon="search-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />
+    ) : (
+      <EmptyState icon="cube-outline" title={t('inventory.none')} hint={t('inventory.noneHint')} action={add} />
+    );
+
+  return (
+    <>
+      <PagedList
+        rows={rows}
+        loadMore={loadMore}
+        header={filters}
+        renderRow={(item) => <ItemCard item={item} stepped={stepped} onOpen={setEditing} />}
+        empty={empty}
+        add={add}
+      />
+      {editing && fields && (
+        <ItemSheet
+          item={editing === 'new' ? undefined : editing}
+          category={category ?? CATEGORIES[0]}
+          fields={fields}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </>
+  );
 }

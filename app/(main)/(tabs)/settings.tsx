@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/Screen';
-import { useText } from '@/context/text';
-
-export default function SettingsTab(): ReactNode {
-  return <Screen tab title={useText()('common.tabs.settings')} />;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

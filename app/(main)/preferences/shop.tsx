@@ -1,0 +1,1 @@
+export { ShopDefaultsScreen as default } from '@/components/settings/ShopDefaultsScreen';

@@ -1,0 +1,1 @@
+export { StatusesScreen as default } from '@/components/settings/StatusesScreen';

@@ -1,0 +1,79 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+import { feel } from '@/context/feel';
+import { stepItemStock, stockText } from '@/context/inventory';
+import { useText } from '@/context/text';
+import { isLow } from '@/lib/domain/inventory/stock';
+import type { InventoryItem } from '@/lib/domain/records/inventory';
+
+import { Badge } from '../Badge';
+import { IconButton } from '../Button';
+import { useCardStyle } from '../Card';
+import { Row } from '../Layout';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+
+const LOOKS = {
+  lumber: { icon: 'layers-outline', hue: 'orange' },
+  tool: { icon: 'hammer-outline', hue: 'blue' },
+  consumable: { icon: 'flask-outline', hue: 'teal' },
+  hardware: { icon: 'cog-outline', hue: 'violet' },
+} as const;
+
+type Props = {
+  item: InventoryItem;
+  /** Gains the item's id when its plus or minus is tapped. */
+  stepped: Set<string>;
+  onOpen(item: InventoryItem): void;
+};
+
+function StockCard({ item, stepped, onOpen }: Props): ReactNode {
+  const t = useText();
+  const { id, name, category, location, qty, unit } = item;
+  function step(by: 1 | -1): Promise<void> {
+    feel('key');
+    stepped.add(id);
+    return stepItemStock(id, by);
+  }
+  return (
+    <View testID="item" style={useCardStyle()}>
+      <ListRow
+        {...LOOKS[category]}
+        title={name}
+        detail={[t(`inventory.categories.${category}`), location].filter(Boolean).join(' · ')}
+        onPress={() => onOpen(item)}
+      />
+      {/* The buttons lead the line: the amount and the badge cannot move them, nor the round add button cover them. */}
+      <Row style={styles.stock}>
+        <IconButton
+          look="tinted"
+          icon="remove"
+          label={t('inventory.less', { name })}
+          disabled={Number(qty) <= 0}
+          repeatable
+          onPress={() => step(-1)}
+        />
+        <IconButton look="tinted" icon="add" label={t('inventory.more', { name })} repeatable onPress={() => step(1)} />
+        <Row grow wrap style={styles.amount}>
+          <Text type="strong" testID="stock" aria-live="polite">
+            {stockText(qty, unit)}
+          </Text>
+          {isLow(item) && <Badge hue="amber" label={t('inventory.low')} />}
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+/** Every tap reads the whole page again, so a card redraws only when its own record has changed. */
+export const ItemCard = memo(
+  StockCard,
+  (before, after) => before.item.stamp === after.item.stamp && before.stepped === after.stepped,
+);
+
+const styles = StyleSheet.create({
+  stock: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  amount: { rowGap: 0, paddingLeft: SPACE.xs },
+});

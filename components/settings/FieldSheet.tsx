@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+
+import { deleteField, saveField, valuesLostBy, type CountedField } from '@/context/custom-fields';
+import { useDraftForm } from '@/context/form';
+import { ask, showToast } from '@/context/notices';
+import { useText } from '@/context/text';
+import { FIELD_TYPES } from '@/lib/domain/inventory/custom-values';
+import type { CustomField } from '@/lib/domain/records/inventory';
+
+import { Segmented } from '../Chips';
+import { FieldFrame } from '../fields/FieldFrame';
+import { FormField } from '../fields/FormField';
+import { TextField } from '../fields/TextField';
+import { FormSheet } from '../FormSheet';
+import { nameCheck } from './name-check';
+
+type Props = { field?: CountedField; takenLabels: string[]; onClose(): void };
+
+export function FieldSheet({ takenLabels, onClose, ...opened }: Props): ReactNode {
+  const t = useText();
+  const [field] = useState(opened.field);
+  const form = useDraftForm(`custom-field:${field?.id ?? 'new'}`, {
+    label: field?.label ?? '',
+    type: field?.type ?? 'text',
+  });
+
+  const askAboutLoss = (title: string, confirmLabel: string, count: number): Promise<boolean> =>
+    ask({
+      title,
+      confirmLabel,
+      message: count ? t('settings.fields.wouldLose', { count }) : t('settings.fields.noLoss'),
+      destructive: count > 0,
+    });
+
+  async function save(values: Pick<CustomField, 'label' | 'type'>): Promise<false | void> {
+    if (field && field.type !== values.type) {
+      const title = t('settings.fields.retypeTitle', { name: field.label });
+      if (!(await askAboutLoss(title, t('settings.fields.retype'), await valuesLostBy(field, values.type))))
+        return false;
+    }
+    await saveField({ ...values, id: field?.id });
+  }
+
+  async function remove({ id, label: name, uses }: CountedField): Promise<void> {
+    if (!(await askAboutLoss(t('settings.deleteTitle', { name }), t('common.delete'), uses))) return;
+    await deleteField(id);
+    form.discard();
+    onClose();
+    showToast({ message: t('settings.deleted', { name }) });
+  }
+
+  return (
+    <FormSheet
+      title={t(field ? 'settings.fields.edit' : 'settings.fields.add')}
+      form={form}
+      onClose={onClose}
+      onSave={save}
+      onDelete={field && (() => remove(field))}
+    >
+      <FormField
+        form={form}
+        name="label"
+        as={TextField}
+        label={t('common.name')}
+        required
+        check={nameCheck(takenLabels)}
+        autoFocus={!field}
+      />
+      <FieldFrame label={t('settings.fields.type')}>
+        <FormField
+          form={form}
+          name="type"
+          as={Segmented<CustomField['type']>}
+          label={t('settings.fields.type')}
+          options={FIELD_TYPES.map((value) => ({ value, label: t(`settings.fields.types.${value}`) }))}
+        />
+      </FieldFrame>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+import { changeSettings, useSetting } from '@/context/settings';
+import { useFormats, useText } from '@/context/text';
+import { inches, loadSize, millimetres, storeSize, type Size } from '@/lib/domain/numbers/size';
+import { kerfFor } from '@/lib/domain/shop-defaults';
+
+import { Chip } from '../Chips';
+import { FormField } from '../fields/FormField';
+import { MoneyField } from '../fields/NumberField';
+import { SizeField } from '../fields/SizeField';
+import { WasteField } from '../fields/WasteField';
+import { FormSheet } from '../FormSheet';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+export type ShopFigure = 'kerf' | 'trim' | 'wastePct' | 'hourlyRate';
+
+const SIZES = {
+  kerf: { imperial: ['1/16', '3/32', '1/8', '1/4'], metric: ['1.8', '2.4', '3', '3.2'] },
+  trim: { imperial: ['0', '1/8', '1/4', '1/2'], metric: ['0', '5', '10', '15'] },
+};
+
+// Low enough to catch millimetres typed as inches.
+const MOST = {
+  kerf: { imperial: inches(1), metric: millimetres(25) },
+  trim: { imperial: inches(6), metric: millimetres(150) },
+};
+
+const WHEN_EMPTY = { kerf: null, trim: '0', wastePct: '0', hourlyRate: null };
+
+/** These are saved as a whole, since "3" on the way to "3/32" would be a kerf of three inches. */
+export function ShopFigureSheet({ figure, onClose }: { figure: ShopFigure; onClose(): void }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const { units } = format.sizeStyle;
+  const currency = useSetting('currency');
+  const form = useDraftForm(`shop-figure:${figure}`, { value: useSetting(figure) ?? '' });
+  const label = t(`settings.figures.${figure}.title`);
+  const spell = (size: Size | string, bare = false): string => format.size(size, { fine: true, bare });
+  const atMost = (most: Size) => (value: string) =>
+    loadSize(value).gt(most) ? t('common.fields.atMost', { most: spell(most) }) : undefined;
+  const usualKerf = kerfFor({ kerf: null }, units);
+
+  return (
+    <FormSheet
+      title={label}
+      form={form}
+      onClose={onClose}
+      onSave={({ value }) => changeSettings({ [figure]: value || WHEN_EMPTY[figure] })}
+    >
+      <Text type="small" tone="muted">
+        {t(`settings.figures.${figure}.detail`)}
+      </Text>
+      {(figure === 'kerf' || figure === 'trim') && (
+        <>
+          <FormField
+            form={form}
+            name="value"
+            as={SizeField}
+            label={label}
+            allowZero
+            check={atMost(MOST[figure][units])}
+            {...(figure === 'kerf' && {
+              placeholder: spell(usualKerf, true),
+              hint: t('settings.shop.usualKerf', { kerf: spell(usualKerf) }),
+            })}
+          />
+          <Row wrap>
+            {SIZES[figure][units].map((preset) => {
+              const size = units === 'metric' ? millimetres(preset) : inches(preset);
+              const choose = (): void => form.setValue('value', storeSize(size), { shouldValidate: true });
+              return <Chip key={preset} label={spell(size)} onPress={choose} />;
+            })}
+          </Row>
+        </>
+      )}
+      {figure === 'wastePct' && <FormField form={form} name="value" as={WasteField} />}
+      {figure === 'hourlyRate' && (
+        <FormField form={form} name="value" as={MoneyField} label={label} currency={currency} fine autoFocus />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+import { ask, showToast } from '@/context/notices';
+import { deleteStatus, saveStatus, type CountedStatus } from '@/context/status-editing';
+import { useStatusName } from '@/context/statuses';
+import { useText } from '@/context/text';
+import type { Status } from '@/lib/domain/records/shop';
+import { Refusal } from '@/lib/domain/refusal';
+
+import { FormField } from '../fields/FormField';
+import { TextField } from '../fields/TextField';
+import { FormSheet } from '../FormSheet';
+import { SwitchRow } from '../SwitchRow';
+import { nameCheck } from './name-check';
+import { ReplacementSheet } from './ReplacementSheet';
+
+type Props = { kind: Status['kind']; status?: CountedStatus; others: Status[]; onClose(): void };
+
+export function StatusSheet({ kind, others, onClose, ...opened }: Props): ReactNode {
+  const t = useText();
+  const nameOf = useStatusName();
+  const [status] = useState(opened.status);
+  const [replacing, setReplacing] = useState(false);
+  const name = status ? nameOf(status) : '';
+  const form = useDraftForm(`status:${status?.id ?? `new:${kind}`}`, { name, closed: status?.closed ?? false });
+
+  async function remove(id: string, replacementId: string | null): Promise<void> {
+    await deleteStatus(id, replacementId);
+    form.discard();
+    onClose();
+    showToast({ message: t('settings.deleted', { name }) });
+  }
+
+  async function offerDelete({ id, uses }: CountedStatus): Promise<void> {
+    if (others.length === 0) throw new Refusal('settings.statuses.lastStays');
+    if (uses > 0) return setReplacing(true);
+    const question = { title: t('settings.deleteTitle', { name }), message: t('settings.statuses.deleteUnused') };
+    if (await ask({ ...question, confirmLabel: t('common.delete'), destructive: true })) await remove(id, null);
+  }
+
+  return (
+    <FormSheet
+      title={t(status ? 'settings.statuses.edit' : 'settings.statuses.add')}
+      form={form}
+      onClose={onClose}
+      onSave={(values) => saveStatus({ ...values, id: status?.id, kind }, nameOf)}
+      onDelete={status && (() => offerDelete(status))}
+    >
+      <FormField
+        form={form}
+        name="name"
+        as={TextField}
+        label={t('common.name')}
+        hint={status?.label === null ? t('settings.statuses.followsLanguage') : undefined}
+        required
+        check={nameCheck(others.map(nameOf))}
+        autoFocus={!status}
+      />
+      <FormField
+        form={form}
+        name="closed"
+        as={SwitchRow}
+        label={t('settings.statuses.closed')}
+        detail={t(`settings.statuses.closedMeans.${kind}`)}
+      />
+      {replacing && status && (
+        <ReplacementSheet
+          status={status}
+          others={others}
+          onReplace={(replacementId) => remove(status.id, replacementId)}
+          onClose={() => setReplacing(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { changeFlags, useFlag } from '@/context/settings';
+import { useText } from '@/context/text';
+
+import { Column } from '../Layout';
+import { OptionCard } from './OptionCard';
+
+const THEMES = [
+  { theme: 'system', icon: 'phone-portrait-outline' },
+  { theme: 'light', icon: 'sunny-outline' },
+  { theme: 'dark', icon: 'moon-outline' },
+] as const;
+
+export function ThemeCards(): ReactNode {
+  const t = useText();
+  const chosen = useFlag('theme');
+  return (
+    <Column gap="sm" role="radiogroup" aria-label={t('settings.sections.appearance')}>
+      {THEMES.map(({ theme, icon }) => (
+        <OptionCard
+          key={theme}
+          icon={icon}
+          title={t(`settings.themes.${theme}.title`)}
+          detail={t(`settings.themes.${theme}.detail`)}
+          selected={theme === chosen}
+          onPress={() => changeFlags({ theme })}
+        />
+      ))}
+    </Column>
+  );
+}
