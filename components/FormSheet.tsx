@@ -23,7 +23,7 @@ export function RestoredBanner({ form }: { form: { restored: boolean; discard():
 type Props<T extends FieldValues> = {
   title: string;
   form: DraftForm<T>;
-  /** The sheet closes when this succeeds. If it throws, the reason is shown and what was typed stays. */
+  /** The sheet closes when this succeeds. What was typed stays if it gives false, or throws a reason to show. */
   onSave(values: T): unknown;
   onClose(): void;
   onDelete?(): unknown;

@@ -47,8 +47,7 @@ export function useDraftForm<T extends FieldValues>(key: string, saved: T): Draf
     submit: (save) => async () => {
       let accepted = false;
       await form.handleSubmit(async (values) => {
-        await save(values);
-        accepted = true;
+        accepted = (await save(values)) !== false;
       })();
       feel(accepted ? 'saved' : 'refused');
       if (!accepted) return false;

@@ -34,7 +34,12 @@ export function FieldsScreen(): ReactNode {
         <EmptyState icon="pricetags-outline" title={t('settings.fields.none')} hint={t('settings.fields.noneHint')} />
       )}
       {!!rows?.length && (
-        <ReorderList rows={rows} hint={t('settings.fields.hint')} onOpen={(id) => setEditing({ id })} onMove={moveField} />
+        <ReorderList
+          rows={rows}
+          hint={t('settings.fields.hint')}
+          onOpen={(id) => setEditing({ id })}
+          onMove={moveField}
+        />
       )}
       {editing && fields && (
         <FieldSheet

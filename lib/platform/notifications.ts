@@ -15,11 +15,11 @@ async function openChannel(name: string): Promise<void> {
   });
 }
 
-/** Asks only if the user has never answered. */
+/** Asks while the system still allows it. The status is no guide: Android says "denied" before it has ever asked. */
 export async function askToNotify(topic: string): Promise<void> {
   await openChannel(topic);
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 /** Does nothing without permission. */
