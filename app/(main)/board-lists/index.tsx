@@ -1,0 +1,1 @@
+export { BoardListsScreen as default } from '@/components/boards/BoardListsScreen';

@@ -1,0 +1,1 @@
+export { BoardFootScreen as default } from '@/components/boards/BoardFootScreen';

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { changeBoardList } from '@/context/board-lists';
+import { useStatuses, useStatusName } from '@/context/statuses';
+import { rowTotalsById, totalsOf } from '@/lib/domain/boards/totals';
+import { worksheetOf } from '@/lib/domain/boards/worksheet';
+
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { RowGroup, Section } from '../Card';
+import { Chips } from '../Chips';
+import { Split } from '../Layout';
+import { ToolScreen } from '../tools/ToolScreen';
+import { UnitToggle } from '../UnitToggle';
+import { BoardLine } from './BoardLine';
+import { ExpenseRow } from './ExpenseRow';
+import { GroupTotals } from './GroupTotals';
+import { ListDetailsSheet } from './ListDetailsSheet';
+import { ListMenu } from './ListMenu';
+import type { ListScreenProps } from './RoutedList';
+import { TotalsCard } from './TotalsCard';
+import { useWorksheet } from './useWorksheet';
+import { useWording } from './wording';
+
+export function BoardListScreen({ list }: ListScreenProps): ReactNode {
+  const words = useWording(list);
+  const { t } = words;
+  const statuses = useStatuses('boardList') ?? [];
+  const nameOf = useStatusName();
+  const [overlay, setOverlay] = useState<'menu' | 'details' | null>(null);
+  const { sheet, change } = useWorksheet(list);
+  const unsaved = sheet.wastePct !== list.wastePct || JSON.stringify(sheet.rows) !== JSON.stringify(worksheetOf(list).rows);
+  const totals = totalsOf(list);
+  const rowTotals = rowTotalsById(totals);
+
+  const edit = (): void => router.navigate(`/board-lists/${list.id}/edit`);
+  function editRow(openId: string): void {
+    change({ openId });
+    edit();
+  }
+
+  const footer = (
+    <Split>
+      <Button look="tinted" icon="create-outline" label={t('common.edit')} onPress={edit} />
+      <Button label={t('boards.lists.price')} onPress={() => router.navigate(`/tools/pricing?boardList=${list.id}`)} />
+    </Split>
+  );
+  return (
+    <ToolScreen
+      tool="board-foot"
+      title={list.name}
+      footer={footer}
+      action={{ icon: 'ellipsis-horizontal', label: t('common.more'), onPress: () => setOverlay('menu') }}
+    >
+      {unsaved && <Banner tone="warning" message={t('boards.lists.unsaved')} />}
+      <TotalsCard boards={list} totals={totals} />
+      <Chips
+        scroll
+        label={t('common.status')}
+        options={statuses.map((status) => ({ value: status.id, label: nameOf(status) }))}
+        value={list.statusId}
+        onChange={(statusId) => changeBoardList(list.id, { statusId })}
+      />
+      <RowGroup>
+        <ExpenseRow list={list} totals={totals} />
+      </RowGroup>
+      <GroupTotals totals={totals} words={words} />
+      <Section title={t('boards.boards')}>
+        {list.rows.map((row) => {
+          const { net, cost } = rowTotals.get(row.id)!;
+          return <BoardLine key={row.id} {...row} net={net} cost={cost} words={words} onOpen={editRow} />;
+        })}
+      </Section>
+      <UnitToggle value={list.units} onChange={(units) => changeBoardList(list.id, { units })} />
+      {overlay === 'menu' && <ListMenu list={list} onRename={() => setOverlay('details')} onClose={() => setOverlay(null)} />}
+      {overlay === 'details' && (
+        <ListDetailsSheet
+          title={t('boards.lists.details')}
+          list={list}
+          onSave={(details) => changeBoardList(list.id, details)}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </ToolScreen>
+  );
+}

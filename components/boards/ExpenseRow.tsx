@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { bookBoardList } from '@/context/board-lists';
+import { ask, showToast } from '@/context/notices';
+import { useProjectChoices } from '@/context/project-links';
+import type { BoardTotals } from '@/lib/domain/boards/totals';
+
+import { ChoiceSheet } from '../fields/SearchPicker';
+import { ListRow } from '../ListRow';
+import type { ListScreenProps } from './RoutedList';
+import { useWording } from './wording';
+
+/** Books the list on its project, shows that it is booked, or corrects the expense after the list has changed. */
+export function ExpenseRow({ list, totals }: ListScreenProps & { totals: BoardTotals }): ReactNode {
+  const { t, cost } = useWording(list);
+  const projects = useProjectChoices();
+  const [choosing, setChoosing] = useState(false);
+  const { expense } = list;
+  const projectId = list.projectId ?? expense?.projectId;
+  const openProject = (id: string): void => router.navigate(`/projects/${id}`);
+
+  async function book(id: string): Promise<void> {
+    const title = t('boards.expense.add');
+    const partlyPriced = totals.unpriced > 0 && totals.cost !== null;
+    const message = t('boards.unpriced', { count: totals.unpriced });
+    if (partlyPriced && !(await ask({ title, message, confirmLabel: t('common.add') }))) return;
+    await bookBoardList(list.id, id);
+    showToast({ message: t('boards.expense.booked'), action: { label: t('common.open'), onPress: () => openProject(id) } });
+  }
+
+  if (expense && expense.amount === totals.cost && expense.projectId === projectId) {
+    return (
+      <ListRow
+        icon="checkmark-circle-outline"
+        hue="green"
+        title={t('boards.expense.booked')}
+        detail={[list.projectName, cost(expense.amount)].filter(Boolean).join(' · ')}
+        onPress={() => openProject(projectId)}
+      />
+    );
+  }
+  return (
+    <>
+      <ListRow
+        icon="receipt-outline"
+        title={t(expense ? 'boards.expense.update' : 'boards.expense.add')}
+        detail={expense ? t('boards.expense.differs', { amount: cost(expense.amount) }) : (list.projectName ?? undefined)}
+        onPress={() => (projectId ? book(projectId) : setChoosing(true))}
+      />
+      {choosing && (
+        <ChoiceSheet
+          title={t('common.project')}
+          choices={projects?.map(({ id, name }) => ({ id, label: name }))}
+          create={{ label: t('boards.expense.toProjects'), onPress: () => router.navigate('/business?segment=projects') }}
+          onChoose={(id) => id && book(id)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { useCallback, type ReactNode } from 'react';
+
+import { lastPriceOf, speciesSuggestions, type PastPrice } from '@/lib/domain/boards/past-prices';
+import { SIDES } from '@/lib/domain/boards/stock-sizes';
+import type { RowTotal } from '@/lib/domain/boards/totals';
+import { readRow, type RowDraft } from '@/lib/domain/boards/worksheet';
+import type { UnitSystem } from '@/lib/domain/numbers/size';
+
+import { Banner } from '../Banner';
+import { IconButton } from '../Button';
+import { Card, Divider } from '../Card';
+import { Chip, ChipStrip } from '../Chips';
+import { MoneyField, NumberField } from '../fields/NumberField';
+import { SizeField } from '../fields/SizeField';
+import { TextField } from '../fields/TextField';
+import { Column, Row, Split } from '../Layout';
+import { Text } from '../Text';
+import { FinishedSizes } from './FinishedSizes';
+import { StockChips } from './StockChips';
+import { VolumePriceField } from './VolumePriceField';
+import { useWording } from './wording';
+
+type Props = {
+  draft: RowDraft;
+  total: RowTotal | undefined;
+  units: UnitSystem;
+  currency: string;
+  pastPrices: PastPrice[];
+  /** Marks the fields that are still empty. */
+  insist: boolean;
+  onChange(id: string, changes: Partial<RowDraft>): void;
+  onRemove(): void;
+};
+
+export function RowEditor({ draft, total, units, currency, pastPrices, insist, onChange, onRemove }: Props): ReactNode {
+  const words = useWording({ units, currency });
+  const { t } = words;
+  const { id, price, pricePer } = draft;
+  const change = useCallback((changes: Partial<RowDraft>) => onChange(id, changes), [id, onChange]);
+  const needed = (entry: string): string | undefined =>
+    insist && entry === '' ? t('common.fields.required') : undefined;
+
+  const suggestions = speciesSuggestions(pastPrices, draft.species);
+  const last = pricePer === 'piece' ? null : lastPriceOf(pastPrices, draft.species, (total?.row ?? draft).thickness);
+
+  return (
+    <Card testID="board-editor">
+      <Split least={88}>
+        {SIDES.map((side) => (
+          <SizeField
+            key={side}
+            units={units}
+            label={t(`common.${side}`)}
+            value={draft[side]}
+            error={needed(draft[side])}
+            onChange={(size) => change({ [side]: size })}
+          />
+        ))}
+      </Split>
+      <Split least={110}>
+        <NumberField
+          label={t('common.quantity')}
+          allow="positive"
+          places={0}
+          most="99999"
+          value={draft.qty}
+          error={needed(draft.qty)}
+          onChange={(qty) => change({ qty })}
+        />
+        {pricePer === 'piece' ? (
+          <MoneyField
+            fine
+            currency={currency}
+            label={t('boards.pricePer', { unit: t('boards.unit.piece') })}
+            value={price}
+            onChange={(typed) => change({ price: typed })}
+          />
+        ) : (
+          <VolumePriceField {...{ price, pricePer, units, currency }} onChange={change} />
+        )}
+      </Split>
+      <TextField label={t('boards.species')} value={draft.species} onChange={(species) => change({ species })} />
+      {(suggestions.length > 0 || last) && (
+        <ChipStrip>
+          {last && (
+            <Chip
+              icon="time-outline"
+              label={t('boards.lastPrice', { price: words.price(last), thickness: words.thickness(last.thickness) })}
+              onPress={() => change({ price: last.price, pricePer: last.pricePer })}
+            />
+          )}
+          {suggestions.map((species) => (
+            <Chip key={species} label={species} onPress={() => change({ species })} />
+          ))}
+        </ChipStrip>
+      )}
+      {!draft.allowances && (
+        <StockChips thickness={draft.thickness} width={draft.width} units={units} words={words} onChange={change} />
+      )}
+      <FinishedSizes value={draft.allowances} units={units} onChange={(allowances) => change({ allowances })} />
+      {!total && readRow(draft).state === 'tooLarge' && <Banner tone="danger" message={t('boards.tooLarge')} />}
+      <Divider />
+      <Row>
+        <Column grow gap="none" testID="board-row-total">
+          <Text type="strong" tone={total ? 'accent' : 'muted'}>
+            {total
+              ? [words.volume(total.net), total.cost !== null && words.cost(total.cost)].filter(Boolean).join(' · ')
+              : '–'}
+          </Text>
+          {total && (
+            <Text type="small" tone="muted">
+              {draft.allowances ? t('boards.finished.rough', { sizes: words.sizes(total.row) }) : words.sizes(total.row)}
+            </Text>
+          )}
+        </Column>
+        <IconButton look="tinted" danger icon="trash-outline" label={t('boards.remove')} onPress={onRemove} />
+      </Row>
+    </Card>
+  );
+}

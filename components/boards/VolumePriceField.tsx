@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { useFormats, useText } from '@/context/text';
+import { priceIn, VOLUME_UNIT, type VolumeUnit } from '@/lib/domain/boards/volume';
+import { hasValue, type Entry } from '@/lib/domain/numbers/entry';
+import type { UnitSystem } from '@/lib/domain/numbers/size';
+
+import { MoneyField } from '../fields/NumberField';
+
+type Priced = { price: Entry; pricePer: VolumeUnit };
+type Props = Priced & { units: UnitSystem; currency: string; error?: string; onChange(typed: Priced): void };
+
+/** Shows the price per the unit on display, and leaves what was typed alone until it is typed over. */
+export function VolumePriceField({ price, pricePer, units, currency, error, onChange }: Props): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const unit = VOLUME_UNIT[units];
+  const converted = hasValue(price) && pricePer !== unit;
+  return (
+    <MoneyField
+      fine
+      currency={currency}
+      label={t('boards.pricePer', { unit: t(`boards.unit.${unit}`) })}
+      value={converted ? priceIn(price, pricePer, unit) : price}
+      onChange={(typed) => onChange({ price: typed, pricePer: unit })}
+      error={error}
+      hint={
+        converted
+          ? t('boards.typedAs', { value: `${format.price(price, currency)}/${t(`boards.unit.${pricePer}`)}` })
+          : undefined
+      }
+    />
+  );
+}

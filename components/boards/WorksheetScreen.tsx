@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+
+import { usePastPrices } from '@/context/board-lists';
+import { latestPrices } from '@/lib/domain/boards/past-prices';
+import { rowTotalsById, totalsOf, type Boards } from '@/lib/domain/boards/totals';
+import { readWorksheet, type RowDraft } from '@/lib/domain/boards/worksheet';
+import { Refusal } from '@/lib/domain/refusal';
+
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { MAX_LINE } from '../fields/TextField';
+import { WasteField } from '../fields/WasteField';
+import { ListRow } from '../ListRow';
+import type { ScreenProps } from '../Screen';
+import { ToolScreen } from '../tools/ToolScreen';
+import { UnitToggle } from '../UnitToggle';
+import { BoardLine } from './BoardLine';
+import { GroupTotals } from './GroupTotals';
+import { RowEditor } from './RowEditor';
+import { TotalsCard } from './TotalsCard';
+import type { WorksheetState } from './useWorksheet';
+import { useWording } from './wording';
+
+type Props = Partial<Pick<ScreenProps, 'title' | 'action' | 'children'>> & {
+  state: WorksheetState;
+  currency: string;
+  saveLabel: string;
+  /** Called only when every row that was begun is complete. */
+  onSave(boards: Boards): unknown;
+};
+
+/** The rows, one of them open for typing, under live totals. */
+export function WorksheetScreen({ state, currency, saveLabel, onSave, children, ...screen }: Props): ReactNode {
+  const { sheet, change, changeRow, openRow } = state;
+  const { units } = sheet;
+  const words = useWording({ units, currency });
+  const { t } = words;
+  const [insistId, setInsistId] = useState<string | null>(null);
+
+  const { rows, leftOut, wastePct } = readWorksheet(sheet);
+  const boards = { rows, units, currency, wastePct: wastePct ?? '0' };
+  const totals = totalsOf(boards);
+  const rowTotals = rowTotalsById(totals);
+  const missing = rows.length === 0 ? 'boards.needsSizes' : wastePct === null ? 'boards.needsWaste' : null;
+
+  const savedPrices = usePastPrices(currency);
+  const pastPrices = [...latestPrices(rows.filter(({ id }) => id !== sheet.openId).reverse()), ...(savedPrices ?? [])];
+
+  function save(): unknown {
+    const unfinishedId = leftOut[0] ?? rows.find((row) => row.species.length > MAX_LINE)?.id;
+    if (!unfinishedId && !missing) return onSave(boards);
+    setInsistId(unfinishedId ?? sheet.openId);
+    if (unfinishedId) openRow(unfinishedId);
+    throw new Refusal(missing ?? 'boards.finishRow');
+  }
+
+  function renderRow(draft: RowDraft): ReactNode {
+    const { id } = draft;
+    const total = rowTotals.get(id);
+    if (id === sheet.openId) {
+      const editor = { draft, total, units, currency, pastPrices, insist: id === insistId };
+      return <RowEditor key={id} {...editor} onChange={changeRow} onRemove={() => state.removeRow(id)} />;
+    }
+    if (total) return <BoardLine key={id} {...total.row} net={total.net} cost={total.cost} words={words} onOpen={openRow} />;
+    const title = draft.species || t('boards.lumber');
+    return (
+      <ListRow key={id} card icon="warning-outline" hue="amber" title={title} detail={t('boards.unfinished')} onPress={() => openRow(id)} />
+    );
+  }
+
+  return (
+    <ToolScreen tool="board-foot" footer={<Button label={saveLabel} onPress={save} />} {...screen}>
+      <TotalsCard boards={boards} totals={totals} missing={missing ? t(missing) : undefined} leftOut={leftOut.length} />
+      <UnitToggle value={units} onChange={(chosen) => change({ units: chosen })} />
+      {sheet.rows.map(renderRow)}
+<Button look="tinted" icon="add" label={t('boards.add')} onPress={state.addRow} />
+      <Card>
+        <WasteField value={sheet.wastePct} onChange={(typed) => change({ wastePct: typed })} />
+      </Card>
+      {!missing && <GroupTotals totals={totals} words={words} />}
+      {children}
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+
+import { useFormats, useText } from '@/context/text';
+import { quartersOf, type Sizes } from '@/lib/domain/boards/stock-sizes';
+import type { Boards, GroupTotal } from '@/lib/domain/boards/totals';
+import { priceIn, VOLUME_UNIT } from '@/lib/domain/boards/volume';
+import type { Decimal, Minor } from '@/lib/domain/numbers/money';
+import type { StoredSize, UnitSystem } from '@/lib/domain/numbers/size';
+import type { BoardRow } from '@/lib/domain/records/shop';
+import type { Formats } from '@/lib/i18n/formats';
+import type { Translate } from '@/lib/i18n/text';
+
+/** How a list's figures are spelled, the same on screen, in a message and on paper. */
+export type Wording = {
+  t: Translate;
+  format: Formats;
+  volume(amount: Decimal): string;
+  cost(amount: Minor | null): string;
+  thickness(size: StoredSize): string;
+  sizes(sizes: Sizes): string;
+  price(priced: Pick<BoardRow, 'price' | 'pricePer'>): string;
+  group(group: Pick<GroupTotal, 'species' | 'thickness'>): string;
+};
+
+export function wordingOf(t: Translate, format: Formats, units: UnitSystem, currency: string): Wording {
+  const unit = VOLUME_UNIT[units];
+  const size = (value: StoredSize, bare = units === 'metric'): string =>
+    format.size(value, { units, fine: true, bare });
+
+  function thickness(value: StoredSize, bare = false): string {
+    const quarters = units === 'imperial' && quartersOf(value);
+    return quarters ? `${quarters}/4` : size(value, bare);
+  }
+
+  return {
+    t,
+    format,
+    thickness,
+    volume: (amount) => `${format.number(amount)}\u00a0${t(`boards.unit.${unit}`)}`,
+    cost: (amount) => (amount === null ? '–' : format.money(amount, currency)),
+    sizes: (sizes) => [thickness(sizes.thickness, units === 'metric'), size(sizes.width), size(sizes.length, false)].join(' × '),
+    price({ price, pricePer }) {
+      if (price === null) return t('boards.noPrice');
+      const per = pricePer === 'piece' ? pricePer : unit;
+      const shown = pricePer === 'piece' ? price : priceIn(price, pricePer, unit);
+      return `${per === pricePer ? '' : '≈\u00a0'}${format.price(shown, currency)}/${t(`boards.unit.${per}`)}`;
+    },
+    group: (group) => `${group.species || t('boards.lumber')}, ${thickness(group.thickness)}`,
+  };
+}
+
+export function useWording({ units, currency }: { units: UnitSystem; currency: string }): Wording {
+  const t = useText();
+  const format = useFormats();
+  return useMemo(() => wordingOf(t, format, units, currency), [t, format, units, currency]);
+}
+
+/** What a reader must know to trust the total. */
+export function notesOn({ rows, wastePct }: Boards, { t, format }: Wording): string[] {
+  const byVolume = rows.filter((row) => row.pricePer !== 'piece').length;
+  const unpriced = rows.filter((row) => row.price === null).length;
+  return [
+    byVolume > 0 && t('boards.withWaste', { waste: format.percent(wastePct) }),
+    byVolume < rows.length && t('boards.noWasteOnPieces'),
+    unpriced > 0 && unpriced < rows.length && t('boards.unpriced', { count: unpriced }),
+  ].filter((note) => note !== false);
+}

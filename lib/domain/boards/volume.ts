@@ -1,0 +1,36 @@
+import type Fraction from 'fraction.js';
+
+import type { Decimal } from '../numbers/money';
+import { decimalOf, fractionOf, inches, loadSize, millimetres, type UnitSystem } from '../numbers/size';
+import type { BoardRow } from '../records/shop';
+
+/** Exact cubic millimetres. */
+export type Volume = Fraction;
+export type VolumeUnit = Exclude<BoardRow['pricePer'], 'piece'>;
+
+export const VOLUME_UNIT: Record<UnitSystem, VolumeUnit> = { imperial: 'boardFoot', metric: 'cubicMetre' };
+
+export const VOLUME_OF: Record<VolumeUnit, Volume> = {
+  boardFoot: inches(1).mul(inches(12)).mul(inches(12)),
+  cubicMetre: millimetres(1_000_000_000),
+};
+
+export const VOLUME_PLACES: Record<VolumeUnit, number> = { boardFoot: 2, cubicMetre: 4 };
+
+export const volumeOf = (row: Pick<BoardRow, 'thickness' | 'width' | 'length' | 'qty'>): Volume =>
+  loadSize(row.thickness).mul(loadSize(row.width)).mul(loadSize(row.length)).mul(row.qty);
+
+export const volumeFrom = (amount: Decimal, unit: VolumeUnit): Volume => fractionOf(amount).mul(VOLUME_OF[unit]);
+
+export const volumeIn = (volume: Volume, unit: VolumeUnit): Decimal =>
+  decimalOf(volume.div(VOLUME_OF[unit]), VOLUME_PLACES[unit]).toFixed();
+
+/** For display only: costs are always worked from the price as it was typed. */
+export const priceIn = (price: Decimal, from: VolumeUnit, to: VolumeUnit): Decimal =>
+  from === to ? price : decimalOf(fractionOf(price).mul(VOLUME_OF[to]).div(VOLUME_OF[from]), 2).toFixed();
+
+/** What a row costs before waste, in major units; null when it has no price. */
+export function netCostOf(row: BoardRow, volume = volumeOf(row)): Fraction | null {
+  if (row.price === null) return null;
+  return fractionOf(row.price).mul(row.pricePer === 'piece' ? row.qty : volume.div(VOLUME_OF[row.pricePer]));
+}

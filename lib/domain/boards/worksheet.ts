@@ -1,0 +1,73 @@
+import { hasValue, isRejected, type Entry } from '../numbers/entry';
+import { MAX_AMOUNT } from '../numbers/money';
+import type { UnitSystem } from '../numbers/size';
+import type { BoardList, BoardRow } from '../records/shop';
+import { roughSizes, SIDES, type Allowances } from './stock-sizes';
+import { netCostOf, VOLUME_UNIT, volumeFrom, volumeOf } from './volume';
+
+/** A row as it is being typed. With `allowances`, its sizes are those of the finished part. */
+export type RowDraft = Omit<BoardRow, 'qty' | 'price'> & { qty: Entry; price: Entry; allowances: Allowances | null };
+
+export type Worksheet = { units: UnitSystem; wastePct: Entry; rows: RowDraft[]; openId: string | null };
+
+export type RowReading = { state: 'ready'; row: BoardRow } | { state: 'blank' | 'unfinished' | 'tooLarge' };
+
+const MAX_VOLUME = volumeFrom('1000000', 'boardFoot');
+
+export const firstRow = (id: string, units: UnitSystem): RowDraft => ({
+  id,
+  species: '',
+  thickness: '',
+  width: '',
+  length: '',
+  qty: '1',
+  price: '',
+  pricePer: VOLUME_UNIT[units],
+  allowances: null,
+});
+
+/** The next board is usually from the same stack, so it keeps the species, thickness and price. */
+export function rowAfter(previous: RowDraft | undefined, id: string, units: UnitSystem): RowDraft {
+  if (!previous || previous.pricePer === 'piece') return firstRow(id, units);
+  return { ...previous, id, width: '', length: '', qty: '1' };
+}
+
+export function worksheetOf({ units, wastePct, rows }: BoardList): Worksheet {
+  const drafts = rows.map((row) => ({ ...row, qty: String(row.qty), price: row.price ?? '', allowances: null }));
+  return { units, wastePct, rows: drafts, openId: drafts.length === 1 ? drafts[0].id : null };
+}
+
+export function readRow({ allowances, ...draft }: RowDraft): RowReading {
+  if (draft.width === '' && draft.length === '') return { state: 'blank' };
+  const needed = [draft.qty, ...SIDES.flatMap((side) => [draft[side], allowances?.[side] ?? '0'])];
+  if (!needed.every(hasValue) || isRejected(draft.price)) return { state: 'unfinished' };
+
+  const row: BoardRow = {
+    ...draft,
+    ...(allowances && roughSizes(draft, allowances)),
+    species: draft.species.trim(),
+    qty: Number(draft.qty),
+    price: draft.price === '' ? null : draft.price,
+  };
+  const volume = volumeOf(row);
+  return volume.gt(MAX_VOLUME) || netCostOf(row, volume)?.gt(MAX_AMOUNT) ? { state: 'tooLarge' } : { state: 'ready', row };
+}
+
+export type WorksheetReading = {
+  rows: BoardRow[];
+  /** The ids of rows that were begun but cannot be counted. */
+  leftOut: string[];
+  /** null while what is typed there is not a percentage. */
+  wastePct: string | null;
+};
+
+export function readWorksheet(sheet: Pick<Worksheet, 'rows' | 'wastePct'>): WorksheetReading {
+  const wastePct = isRejected(sheet.wastePct) ? null : sheet.wastePct || '0';
+  const result: WorksheetReading = { rows: [], leftOut: [], wastePct };
+  for (const draft of sheet.rows) {
+    const reading = readRow(draft);
+    if (reading.state === 'ready') result.rows.push(reading.row);
+    else if (reading.state !== 'blank') result.leftOut.push(draft.id);
+  }
+  return result;
+}
