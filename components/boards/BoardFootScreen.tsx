@@ -29,7 +29,10 @@ export function BoardFootScreen(): ReactNode {
   function startOver(): void {
     const { sheet } = state;
     state.clear();
-    showToast({ message: t('boards.cleared'), action: { label: t('common.undo'), onPress: () => state.change(sheet) } });
+    showToast({
+      message: t('boards.cleared'),
+      action: { label: t('common.undo'), onPress: () => state.change(sheet) },
+    });
   }
 
   return (
@@ -38,7 +41,11 @@ export function BoardFootScreen(): ReactNode {
       currency={currency}
       saveLabel={t('boards.saveList')}
       onSave={setSaving}
-      action={{ icon: 'folder-open-outline', label: t('boards.lists.title'), onPress: () => router.navigate('/board-lists') }}
+      action={{
+        icon: 'folder-open-outline',
+        label: t('boards.lists.title'),
+        onPress: () => router.navigate('/board-lists'),
+      }}
     >
       <Button look="plain" icon="refresh-outline" label={t('boards.startOver')} onPress={startOver} />
       {saving && firstStatus && (

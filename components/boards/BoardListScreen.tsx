@@ -30,7 +30,8 @@ export function BoardListScreen({ list }: ListScreenProps): ReactNode {
   const nameOf = useStatusName();
   const [overlay, setOverlay] = useState<'menu' | 'details' | null>(null);
   const { sheet, change } = useWorksheet(list);
-  const unsaved = sheet.wastePct !== list.wastePct || JSON.stringify(sheet.rows) !== JSON.stringify(worksheetOf(list).rows);
+  const unsaved =
+    sheet.wastePct !== list.wastePct || JSON.stringify(sheet.rows) !== JSON.stringify(worksheetOf(list).rows);
   const totals = totalsOf(list);
   const rowTotals = rowTotalsById(totals);
 
@@ -73,7 +74,9 @@ export function BoardListScreen({ list }: ListScreenProps): ReactNode {
         })}
       </Section>
       <UnitToggle value={list.units} onChange={(units) => changeBoardList(list.id, { units })} />
-      {overlay === 'menu' && <ListMenu list={list} onRename={() => setOverlay('details')} onClose={() => setOverlay(null)} />}
+      {overlay === 'menu' && (
+        <ListMenu list={list} onRename={() => setOverlay('details')} onClose={() => setOverlay(null)} />
+      )}
       {overlay === 'details' && (
         <ListDetailsSheet
           title={t('boards.lists.details')}

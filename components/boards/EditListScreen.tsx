@@ -32,7 +32,13 @@ export function EditListScreen({ list }: ListScreenProps): ReactNode {
   }
 
   return (
-    <WorksheetScreen title={list.name} state={state} currency={list.currency} saveLabel={t('common.save')} onSave={save}>
+    <WorksheetScreen
+      title={list.name}
+      state={state}
+      currency={list.currency}
+      saveLabel={t('common.save')}
+      onSave={save}
+    >
       <Button look="plain" danger label={t('boards.discard.action')} onPress={discard} />
     </WorksheetScreen>
   );

@@ -26,7 +26,10 @@ export function ExpenseRow({ list, totals }: ListScreenProps & { totals: BoardTo
     const message = t('boards.unpriced', { count: totals.unpriced });
     if (partlyPriced && !(await ask({ title, message, confirmLabel: t('common.add') }))) return;
     await bookBoardList(list.id, id);
-    showToast({ message: t('boards.expense.booked'), action: { label: t('common.open'), onPress: () => openProject(id) } });
+    showToast({
+      message: t('boards.expense.booked'),
+      action: { label: t('common.open'), onPress: () => openProject(id) },
+    });
   }
 
   if (expense && expense.amount === totals.cost && expense.projectId === projectId) {
@@ -45,14 +48,19 @@ export function ExpenseRow({ list, totals }: ListScreenProps & { totals: BoardTo
       <ListRow
         icon="receipt-outline"
         title={t(expense ? 'boards.expense.update' : 'boards.expense.add')}
-        detail={expense ? t('boards.expense.differs', { amount: cost(expense.amount) }) : (list.projectName ?? undefined)}
+        detail={
+          expense ? t('boards.expense.differs', { amount: cost(expense.amount) }) : (list.projectName ?? undefined)
+        }
         onPress={() => (projectId ? book(projectId) : setChoosing(true))}
       />
       {choosing && (
         <ChoiceSheet
           title={t('common.project')}
           choices={projects?.map(({ id, name }) => ({ id, label: name }))}
-          create={{ label: t('boards.expense.toProjects'), onPress: () => router.navigate('/business?segment=projects') }}
+          create={{
+            label: t('boards.expense.toProjects'),
+            onPress: () => router.navigate('/business?segment=projects'),
+          }}
           onChoose={(id) => id && book(id)}
           onClose={() => setChoosing(false)}
         />

@@ -11,7 +11,11 @@ import type { ListScreenProps } from './RoutedList';
 import { listAsText } from './sharing';
 import { useWording } from './wording';
 
-export function ListMenu({ list, onRename, onClose }: ListScreenProps & { onRename(): void; onClose(): void }): ReactNode {
+export function ListMenu({
+  list,
+  onRename,
+  onClose,
+}: ListScreenProps & { onRename(): void; onClose(): void }): ReactNode {
   const words = useWording(list);
   const { t } = words;
   const { id, name } = list;
@@ -39,7 +43,11 @@ export function ListMenu({ list, onRename, onClose }: ListScreenProps & { onRena
       onClose={onClose}
       items={[
         { icon: 'chatbubble-outline', label: t('boards.lists.shareText'), onPress: share },
-        { icon: 'document-outline', label: t('boards.lists.pdf'), onPress: () => router.navigate(`/board-lists/${id}/preview`) },
+        {
+          icon: 'document-outline',
+          label: t('boards.lists.pdf'),
+          onPress: () => router.navigate(`/board-lists/${id}/preview`),
+        },
         { icon: 'text-outline', label: t('boards.lists.details'), onPress: onRename },
         { icon: 'copy-outline', label: t('common.duplicate'), onPress: duplicate },
         { icon: 'trash-outline', label: t('common.delete'), danger: true, onPress: remove },

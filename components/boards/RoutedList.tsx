@@ -12,5 +12,9 @@ export type ListScreenProps = { list: BoardListDetail };
 export function RoutedList({ screen: ListScreen }: { screen: ComponentType<ListScreenProps> }): ReactNode {
   const t = useText();
   const list = useBoardList(useLocalSearchParams<{ id: string }>().id);
-  return list ? <ListScreen key={list.id} list={list} /> : <MissingRecord title={t('boards.lists.title')} record={list} />;
+  return list ? (
+    <ListScreen key={list.id} list={list} />
+  ) : (
+    <MissingRecord title={t('boards.lists.title')} record={list} />
+  );
 }

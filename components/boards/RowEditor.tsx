@@ -109,7 +109,9 @@ export function RowEditor({ draft, total, units, currency, pastPrices, insist, o
           </Text>
           {total && (
             <Text type="small" tone="muted">
-              {draft.allowances ? t('boards.finished.rough', { sizes: words.sizes(total.row) }) : words.sizes(total.row)}
+              {draft.allowances
+                ? t('boards.finished.rough', { sizes: words.sizes(total.row) })
+                : words.sizes(total.row)}
             </Text>
           )}
         </Column>

@@ -61,10 +61,19 @@ export function WorksheetScreen({ state, currency, saveLabel, onSave, children, 
       const editor = { draft, total, units, currency, pastPrices, insist: id === insistId };
       return <RowEditor key={id} {...editor} onChange={changeRow} onRemove={() => state.removeRow(id)} />;
     }
-    if (total) return <BoardLine key={id} {...total.row} net={total.net} cost={total.cost} words={words} onOpen={openRow} />;
+    if (total)
+      return <BoardLine key={id} {...total.row} net={total.net} cost={total.cost} words={words} onOpen={openRow} />;
     const title = draft.species || t('boards.lumber');
     return (
-      <ListRow key={id} card icon="warning-outline" hue="amber" title={title} detail={t('boards.unfinished')} onPress={() => openRow(id)} />
+      <ListRow
+        key={id}
+        card
+        icon="warning-outline"
+        hue="amber"
+        title={title}
+        detail={t('boards.unfinished')}
+        onPress={() => openRow(id)}
+      />
     );
   }
 
@@ -73,7 +82,7 @@ export function WorksheetScreen({ state, currency, saveLabel, onSave, children, 
       <TotalsCard boards={boards} totals={totals} missing={missing ? t(missing) : undefined} leftOut={leftOut.length} />
       <UnitToggle value={units} onChange={(chosen) => change({ units: chosen })} />
       {sheet.rows.map(renderRow)}
-<Button look="tinted" icon="add" label={t('boards.add')} onPress={state.addRow} />
+      <Button look="tinted" icon="add" label={t('boards.add')} onPress={state.addRow} />
       <Card>
         <WasteField value={sheet.wastePct} onChange={(typed) => change({ wastePct: typed })} />
       </Card>

@@ -7,7 +7,6 @@ import type { BoardList } from '@/lib/domain/records/shop';
 
 import { notesOn, type Wording } from './wording';
 
-
 /** The list as a message to the yard. */
 export function listAsText(list: BoardList, words: Wording): string {
   const { t } = words;
@@ -68,4 +67,3 @@ export function listAsPage(
     <p class="muted">${notesOn(list, words).join(' ')}</p>`;
   return printPage({ title: list.name, language, paper, body, style: STYLE });
 }
-

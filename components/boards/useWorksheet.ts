@@ -36,7 +36,8 @@ export function useWorksheet(list?: BoardList): WorksheetState {
   const [sheet, change, clear] = useDraft<Worksheet>(worksheetKey(list?.id), defaults);
 
   const changeRow = useCallback<WorksheetState['changeRow']>(
-    (id, changes) => change(({ rows }) => ({ rows: rows.map((row) => (row.id === id ? { ...row, ...changes } : row)) })),
+    (id, changes) =>
+      change(({ rows }) => ({ rows: rows.map((row) => (row.id === id ? { ...row, ...changes } : row)) })),
     [change],
   );
   const openRow = useCallback(

@@ -38,7 +38,8 @@ export function wordingOf(t: Translate, format: Formats, units: UnitSystem, curr
     thickness,
     volume: (amount) => `${format.number(amount)}\u00a0${t(`boards.unit.${unit}`)}`,
     cost: (amount) => (amount === null ? '–' : format.money(amount, currency)),
-    sizes: (sizes) => [thickness(sizes.thickness, units === 'metric'), size(sizes.width), size(sizes.length, false)].join(' × '),
+    sizes: (sizes) =>
+      [thickness(sizes.thickness, units === 'metric'), size(sizes.width), size(sizes.length, false)].join(' × '),
     price({ price, pricePer }) {
       if (price === null) return t('boards.noPrice');
       const per = pricePer === 'piece' ? pricePer : unit;

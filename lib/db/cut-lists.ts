@@ -9,12 +9,12 @@ import type { Writer } from './writer';
 
 const { id, stamp, type, name, notes, date, projectId, units, currency, cutAt, ticks } = cutLists;
 
-export type CutListChoice = Pick<CutList, 'id' | 'name' | 'type' | 'date' | 'cutAt'>;
+export type CutListChoice = Pick<CutList, 'id' | 'name' | 'type' | 'date' | 'cutAt' | 'projectId'>;
 
 /** Newest first. */
 export const listCutLists = (q: Reader, only?: CutList['type']): Promise<CutListChoice[]> =>
   q
-    .select({ id, name, type, date, cutAt })
+    .select({ id, name, type, date, cutAt, projectId })
     .from(cutLists)
     .where(only && eq(type, only))
     .orderBy(desc(date), desc(stamp));

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
-export const exactSum = (values: Fraction[]): Fraction => values.reduce((sum, value) => sum.add(value), new Fraction(0));
+export const exactSum = (values: Fraction[]): Fraction =>
+  values.reduce((sum, value) => sum.add(value), new Fraction(0));
 
 /**
  * Rounds each value up or down to a whole number so that together they make `total`, which is their sum rounded

@@ -50,7 +50,9 @@ export function readRow({ allowances, ...draft }: RowDraft): RowReading {
     price: draft.price === '' ? null : draft.price,
   };
   const volume = volumeOf(row);
-  return volume.gt(MAX_VOLUME) || netCostOf(row, volume)?.gt(MAX_AMOUNT) ? { state: 'tooLarge' } : { state: 'ready', row };
+  return volume.gt(MAX_VOLUME) || netCostOf(row, volume)?.gt(MAX_AMOUNT)
+    ? { state: 'tooLarge' }
+    : { state: 'ready', row };
 }
 
 export type WorksheetReading = {

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+
+import type { PricingState } from '@/context/pricing';
+import { useFormats, useText } from '@/context/text';
+import { VOLUME_UNIT } from '@/lib/domain/boards/volume';
+import { listedVolume, typedVolume } from '@/lib/domain/pricing/job';
+
+import { VolumePriceField } from '../boards/VolumePriceField';
+import { Card } from '../Card';
+import { MoneyField, NumberField } from '../fields/NumberField';
+import { Split } from '../Layout';
+import { SwitchRow } from '../SwitchRow';
+import { UnitToggle } from '../UnitToggle';
+import { LabourCard } from './LabourCard';
+import { MarkupField } from './MarkupField';
+import { MaterialsCard } from './MaterialsCard';
+
+const BESIDE_LABOUR = ['0', '10', '15', '20', '30'];
+const INSTEAD_OF_LABOUR = ['50', '100', '200', '300'];
+
+function VolumeFields({ state: { job, change, sources, currency } }: { state: PricingState }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const unit = VOLUME_UNIT[job.units];
+  const listed = listedVolume(sources, unit);
+  return (
+    <>
+      <UnitToggle value={job.units} onChange={(units) => change({ units })} />
+      <Split>
+        <NumberField
+          label={t('pricing.volume')}
+          suffix={t(`boards.unit.${unit}`)}
+          most="1000000"
+          value={typedVolume(job, unit)}
+          placeholder={listed && format.number(listed)}
+          hint={listed && job.volume === '' ? t('pricing.fromLists') : undefined}
+          onChange={(volume) => change({ volume, volumeUnit: unit })}
+        />
+        <VolumePriceField
+          price={job.volumePrice}
+          pricePer={job.volumePricePer}
+          units={job.units}
+          currency={currency}
+          onChange={({ price, pricePer }) => change({ volumePrice: price, volumePricePer: pricePer })}
+        />
+      </Split>
+    </>
+  );
+}
+
+/** What sets the price comes first; what only counts towards the profit follows. */
+export function ModelCards({ state }: { state: PricingState }): ReactNode {
+  const t = useText();
+  const { job, change, currency } = state;
+  const { model } = job;
+  const marksUp = model === 'hourly' || model === 'markup';
+  const taxable = (
+    <SwitchRow
+      label={t(model === 'hourly' ? 'pricing.taxMaterials' : 'pricing.taxable')}
+      value={job.goodsTaxable}
+      onChange={(goodsTaxable) => change({ goodsTaxable })}
+    />
+  );
+  return (
+    <>
+      {!marksUp && (
+        <Card title={t(`projects.models.${model}`)}>
+          {model === 'fixed' ? (
+            <MoneyField
+              currency={currency}
+              label={t('pricing.price')}
+              value={job.fixedPrice}
+              onChange={(fixedPrice) => change({ fixedPrice })}
+            />
+          ) : (
+            <VolumeFields state={state} />
+          )}
+          {taxable}
+        </Card>
+      )}
+      <MaterialsCard state={state}>
+        {model === 'hourly' && (
+          <MarkupField
+            presets={BESIDE_LABOUR}
+            value={job.materialsMarkupPct}
+            onChange={(materialsMarkupPct) => change({ materialsMarkupPct })}
+          />
+        )}
+        {model === 'markup' && (
+          <MarkupField
+            presets={INSTEAD_OF_LABOUR}
+            value={job.markupPct}
+            onChange={(markupPct) => change({ markupPct })}
+          />
+        )}
+        {marksUp && taxable}
+      </MaterialsCard>
+      <LabourCard state={state} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { useSetting } from '@/context/settings';
+import { useFormats, useText } from '@/context/text';
+import { totalsOf } from '@/lib/domain/billing/totals';
+import type { Obstacle, Pricing } from '@/lib/domain/pricing/price';
+
+import { ResultCard } from '../ResultCard';
+import { quoteLineOf } from './quote-lines';
+
+export function PriceCard({ outcome, currency }: { outcome: Pricing | Obstacle; currency: string }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const { taxes } = useSetting('profile');
+  const pricing = typeof outcome === 'string' ? null : outcome;
+
+  function sentence(): string {
+    if (typeof outcome === 'string') return t(`pricing.needs.${outcome}`);
+    if (outcome.profit < 0) return t('pricing.loss');
+    const lines = outcome.charges.map((charge) => ({ ...quoteLineOf(charge, t), id: '' }));
+    const { total } = totalsOf({ currency, lines, taxes, discount: null, deposit: null });
+    return total === outcome.price
+      ? t('pricing.private')
+      : t('pricing.withTax', { total: format.money(total, currency) });
+  }
+
+  return (
+    <ResultCard
+      label={t('pricing.beforeTax')}
+      figure={pricing && format.money(pricing.price, currency)}
+      sentence={sentence()}
+      stats={[
+        { label: t('pricing.profit'), value: pricing ? format.money(pricing.profit, currency) : '–' },
+        { label: t('pricing.markup'), value: pricing?.markup ? format.percent(pricing.markup) : '–' },
+        { label: t('pricing.margin'), value: pricing ? format.percent(pricing.margin) : '–' },
+      ]}
+    />
+  );
+}

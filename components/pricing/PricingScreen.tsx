@@ -1,0 +1,79 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { startQuote } from '@/context/documents';
+import { ask, showToast } from '@/context/notices';
+import { recordPricingModel, usePricing, type PricingOrigin, type PricingState } from '@/context/pricing';
+import { useSetting } from '@/context/settings';
+import { useText } from '@/context/text';
+import { PRICING_MODELS } from '@/lib/domain/pricing/job';
+import { priceJob } from '@/lib/domain/pricing/price';
+import { Refusal } from '@/lib/domain/refusal';
+
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Segmented } from '../Chips';
+import { ProjectPicker } from '../fields/ProjectPicker';
+import { Loading } from '../Screen';
+import { ToolScreen } from '../tools/ToolScreen';
+import { Breakdown } from './Breakdown';
+import { ExtrasCard } from './ExtrasCard';
+import { ModelCards } from './ModelCards';
+import { PriceCard } from './PriceCard';
+import { quoteLineOf } from './quote-lines';
+
+function Calculator({ state }: { state: PricingState }): ReactNode {
+  const t = useText();
+  const { job, change, sources, project, currency } = state;
+  const outcome = priceJob(job, sources, currency);
+  const foreign = useSetting('currency') !== currency;
+
+  async function createQuote(): Promise<void> {
+    if (typeof outcome === 'string') throw new Refusal(`pricing.needs.${outcome}`);
+    const short = sources.find(({ gap }) => gap);
+    if (short?.gap) {
+      const question = { title: short.name, message: t(`pricing.gaps.${short.gap}`) };
+      if (!(await ask({ ...question, confirmLabel: t('pricing.quoteAnyway') }))) return;
+    }
+    if (project) await recordPricingModel(project.id, job.model);
+    const lines = outcome.charges.map((charge) => quoteLineOf(charge, t, project?.name));
+    startQuote({ lines, currency, projectId: project?.id });
+  }
+
+  const startOver = (): void =>
+    showToast({ message: t('boards.cleared'), action: { label: t('common.undo'), onPress: state.clear() } });
+
+  return (
+    <ToolScreen
+      tool="pricing"
+      action={{ icon: 'refresh-outline', label: t('boards.startOver'), onPress: startOver }}
+      footer={<Button icon="document-text-outline" label={t('pricing.createQuote')} onPress={createQuote} />}
+    >
+      <PriceCard outcome={outcome} currency={currency} />
+      <Segmented
+        label={t('projects.pricingModel')}
+        options={PRICING_MODELS.map((value) => ({ value, label: t(`pricing.models.${value}`) }))}
+        value={job.model}
+        onChange={(model) => change({ model })}
+      />
+      {foreign && <Banner message={t('pricing.inCurrency', { currency })} />}
+      <ModelCards state={state} />
+      <ExtrasCard state={state} />
+      {typeof outcome !== 'string' && <Breakdown pricing={outcome} currency={currency} />}
+      <Card>
+        <ProjectPicker value={job.projectId} onChange={(projectId) => change({ projectId })} />
+      </Card>
+    </ToolScreen>
+  );
+}
+
+export function PricingScreen(): ReactNode {
+  const state = usePricing(useLocalSearchParams<PricingOrigin>());
+  if (state) return <Calculator state={state} />;
+  return (
+    <ToolScreen tool="pricing">
+      <Loading />
+    </ToolScreen>
+  );
+}

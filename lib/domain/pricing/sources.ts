@@ -1,0 +1,56 @@
+import { exactSum } from '../boards/apportion';
+import { totalsOf } from '../boards/totals';
+import { volumeOf, type Volume } from '../boards/volume';
+import { shoppingOf } from '../cut-list/shopping';
+import { sumOf, type Minor } from '../numbers/money';
+import type { BoardList, CutList } from '../records/shop';
+
+export type SourceRef = { kind: 'boardList' | 'cutList'; id: string };
+
+/** What a saved list brings to a job's materials. */
+export type MaterialSource = SourceRef & {
+  name: string;
+  projectId: string | null;
+  currency: string;
+  cost: Minor;
+  /** Of the solid lumber whose three sizes are known, before any waste percentage. */
+  volume: Volume;
+  /** Why the cost may be too low. */
+  gap: 'unpriced' | 'unplanned' | 'unplaced' | null;
+};
+
+export function boardListSource(list: BoardList): MaterialSource {
+  const { id, name, projectId, currency } = list;
+  const { cost, unpriced } = totalsOf(list);
+  const volume = exactSum(list.rows.map(volumeOf));
+  return {
+    kind: 'boardList',
+    id,
+    name,
+    projectId,
+    currency,
+    volume,
+    cost: cost ?? 0,
+    gap: unpriced ? 'unpriced' : null,
+  };
+}
+
+function gapIn(list: CutList): MaterialSource['gap'] {
+  if (!list.result) return 'unplanned';
+  if (list.result.plans.some(({ plan }) => plan.unplaced.length > 0)) return 'unplaced';
+  return shoppingOf(list).some(({ price }) => price === null) ? 'unpriced' : null;
+}
+
+export function cutListSource(list: CutList): MaterialSource {
+  const { id, name, projectId, currency } = list;
+  const rows = shoppingOf(list);
+  const volumes = rows.flatMap(({ thickness, width, length, qty }) =>
+    list.type === 'dimensional' && thickness && width ? [volumeOf({ thickness, width, length, qty })] : [],
+  );
+  const cost = sumOf(rows.map(({ price, qty }) => (price ?? 0) * qty));
+  return { kind: 'cutList', id, name, projectId, currency, cost, volume: exactSum(volumes), gap: gapIn(list) };
+}
+
+/** A cut plan that was turned into a board list keeps its name and cost, and would be charged twice. */
+export const repeatedSource = (sources: MaterialSource[]): MaterialSource | undefined =>
+  sources.find((a) => sources.some((b) => a.kind !== b.kind && a.name === b.name && a.cost === b.cost));
