@@ -13,7 +13,17 @@ import {
   toast,
   toggle,
 } from './support/app';
-import { addChangeOrder, addClient, addProject, changeOrder, openBusiness, saveSheet } from './support/projects';
+import { addLine, convertToInvoice, recordPayment, saveDocument, title } from './support/billing';
+import {
+  addChangeOrder,
+  addClient,
+  addProject,
+  changeOrder,
+  fillProfile,
+  openBusiness,
+  openProject,
+  saveSheet,
+} from './support/projects';
 
 const search = (page, text) => front(page).getByRole('searchbox').fill(text);
 
@@ -143,6 +153,39 @@ test('a client is checked, found, added from a picker and deleted', async ({ pag
   await expect(front(page)).toContainText('Nothing found');
   await choose(page, 'Projects');
   await expect(button(page, 'Counter')).toBeVisible();
+});
+
+test('a billed change order opens its invoice, and the client who owes it is archived', async ({ page }) => {
+  await fillProfile(page, { 'Tax name': 'VAT', 'Tax rate': '10' }, { invoice: { 'Next number': '0318' } });
+  await addClient(page, 'Harbour Books', { Email: 'shop@example.com' });
+  await addProject(page, 'Counter', { client: 'Harbour Books' });
+  await addChangeOrder(page, 'Brass rail', '200');
+  await tap(page, 'New quote');
+  await addLine(page, { description: 'Oak counter', price: '1000' });
+  await saveDocument(page);
+  await convertToInvoice(page);
+  await recordPayment(page, '320');
+
+  await openProject(page, 'Counter');
+  await expect(front(page).getByTestId('project-total-figure')).toHaveText('$1,200.00');
+  await expect(changeOrder(page, 'Brass rail')).toContainText('Billed on INV-0318');
+  await tap(changeOrder(page, 'Brass rail'), /^Brass rail/);
+  await expect(title(page)).toContainText('INV-0318');
+
+  await openBusiness(page, 'Clients');
+  await tap(page, 'Harbour Books, shop@example.com, $1,000.00');
+  await expect(front(page).getByTestId('client-owes-figure')).toHaveText('$1,000.00');
+  await checkScreen(page, 'client');
+  await expect(button(page, 'Delete client')).toHaveCount(0);
+  await tap(page, 'Archive client');
+  await openBusiness(page, 'Clients');
+  await expect(button(page, /^Harbour/)).toHaveCount(0);
+  await choose(page, 'Archive');
+  await checkScreen(page, 'clients');
+  await tap(page, /^Harbour/);
+  await tap(page, 'Restore client');
+  await openBusiness(page, 'Clients');
+  await expect(button(page, /^Harbour/)).not.toContainText('Archived');
 });
 
 const mediaFiles = (page) =>
