@@ -1,6 +1,6 @@
 import type { Job, Layout, Placement, Plan, Unplaced } from '../job';
 import { unplacedReasons } from '../usable-size';
-import type { Block } from './block';
+import { type Block, membersOf, PART, STACK } from './block';
 import type { Problem } from './problem';
 import type { Sheet } from './sheet';
 
@@ -18,8 +18,9 @@ export function exactPlan(job: Job, problem: Problem, sheets: Sheet[], provenBes
   let endX = 0n;
   let endY = 0n;
 
-  function lay({ kind, rotated, isStack, children }: Block, x: bigint, y: bigint): void {
-    if (kind >= 0) {
+  function lay(block: Block, x: bigint, y: bigint): void {
+    const { kind, rotated, axis } = block;
+    if (axis === PART) {
       const { rows, exact } = kinds[kind];
       const part = rows[nextRow[kind]];
       if (--left[part] === 0) nextRow[kind]++;
@@ -32,6 +33,8 @@ export function exactPlan(job: Job, problem: Problem, sheets: Sheet[], provenBes
       endY = y + width;
       return;
     }
+    const children = membersOf(block, axis);
+    const isStack = axis === STACK;
     let farX = x;
     let farY = y;
     for (let i = 0; i < children.length; i++) {

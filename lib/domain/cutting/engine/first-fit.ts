@@ -1,4 +1,4 @@
-import { type Block, join } from './block';
+import { type Block, join, joinAll, ROW, STACK } from './block';
 import { fitsOn, type Kind, type Problem, type Stock } from './problem';
 import type { Sheet } from './sheet';
 
@@ -29,9 +29,9 @@ function blockOf(space: Space): Block {
   const bands: Block[] = [];
   for (let band: Space | null = space; band?.part; band = isStack ? band.above : band.beside) {
     const rest = isStack ? band.beside : band.above;
-    bands.push(rest?.part ? join(!isStack, [band.part, blockOf(rest)]) : band.part);
+    bands.push(rest?.part ? join(isStack ? ROW : STACK, band.part, blockOf(rest)) : band.part);
   }
-  return join(isStack, bands);
+  return joinAll(isStack ? STACK : ROW, bands);
 }
 
 /** Free stock first, then the lowest cost by area; among equals the smallest piece that is in short supply. */
@@ -39,17 +39,12 @@ const openingOrder = (a: Stock, b: Stock): number =>
   Math.fround(a.cost / a.area) - Math.fround(b.cost / b.area) || a.area - b.area;
 
 /** First-fit-decreasing: each part, widest first, takes the first free rectangle that holds it. */
-export function firstFit({ kinds, stocks, simpleOnly }: Problem): Sheet[] {
+export function firstFit({ kinds, stocks, simpleOnly, smallest }: Problem): Sheet[] {
   const left = stocks.map(({ qty }) => qty);
   const byRate = stocks.map((_, index) => index).sort((a, b) => openingOrder(stocks[a], stocks[b]));
   const order = [...kinds].sort((a, b) => b.shapes[0].width - a.shapes[0].width || b.area - a.area);
   const all: OpenSheet[] = [];
-  let shortest = Infinity;
-  let narrowest = Infinity;
-  for (const { shapes } of kinds) {
-    shortest = Math.min(shortest, shapes[shapes.length - 1].length);
-    narrowest = Math.min(narrowest, shapes[0].width);
-  }
+  const { length: shortest, width: narrowest } = smallest;
 
   function place(sheet: OpenSheet, { shapes }: Kind): boolean {
     const { free } = sheet;

@@ -26,6 +26,12 @@ export type Problem = {
   /** Largest first. Parts that fit no stock are left out. */
   kinds: Kind[];
   stocks: Stock[];
+  partCount: number;
+  partArea: number;
+  /** The area of the largest stock. */
+  largestStock: number;
+  /** No part is shorter, narrower or smaller. */
+  smallest: { length: number; width: number; area: number };
   /** The smallest offcut worth keeping. */
   keep: { length: number; width: number };
   /** False where sizes were rounded or prices guessed. */
@@ -109,7 +115,10 @@ export function problemOf(job: Job): Problem {
     kind.shapes = shapes.filter((shape) => stocks.some((stock) => fitsOn(shape, stock)));
   }
   const kinds = [...bySize.values()].filter(({ shapes }) => shapes.length > 0).sort((a, b) => b.area - a.area);
+  const smallest = { length: Infinity, width: Infinity, area: kinds[kinds.length - 1]?.area };
   kinds.forEach(({ shapes }, index) => {
+    smallest.length = Math.min(smallest.length, shapes[shapes.length - 1].length);
+    smallest.width = Math.min(smallest.width, shapes[0].width);
     for (let i = 0; i < shapes.length; i++) shapes[i].kind = index;
   });
 
@@ -123,6 +132,10 @@ export function problemOf(job: Job): Problem {
     simpleOnly: job.simpleCutsOnly && !isLumber,
     kinds,
     stocks,
+    partCount: kinds.reduce((sum, { qty }) => sum + qty, 0),
+    partArea: kinds.reduce((sum, { qty, area }) => sum + qty * area, 0),
+    largestStock: Math.max(...stocks.map(({ area }) => area)),
+    smallest,
     keep: { length: keepFrom('length'), width: isLumber ? 0 : keepFrom('width') },
     isFaithful: whole.isExact && !isGuessed,
     scale,

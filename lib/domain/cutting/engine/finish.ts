@@ -1,0 +1,55 @@
+import { type Axis, type Block, EMPTY, join, PART, ROW, STACK } from './block';
+import type { Problem } from './problem';
+import type { Finish, Sheet } from './sheet';
+
+/** How far the block reaches across the cuts of an axis. */
+const reach = (block: Block, axis: Axis): number => (axis === ROW ? block.length : block.width);
+
+/** The two sides of a through cut, or null if it would run into a part. */
+function splitAt(block: Block, axis: Axis, at: number): [Block, Block] | null {
+  if (at <= 0) return [EMPTY, block];
+  if (at >= reach(block, axis)) return [block, EMPTY];
+  if (block.axis === PART) return null;
+  const head = splitAt(block.head, axis, at);
+  const tail = head && splitAt(block.tail, axis, block.axis === axis ? at - reach(block.head, axis) : at);
+  return tail && [join(block.axis, head[0], tail[0]), join(block.axis, head[1], tail[1])];
+}
+
+/** Columns that line up are ripped in one go, although their strip does not say so. */
+function splitByChance(block: Block, axis: Axis): [Block, Block] | null {
+  if (block.axis === PART) return null;
+  for (let rest = block.head, at = 0; rest.axis === axis; rest = rest.tail) {
+    const sides = splitAt(block, axis, (at += reach(rest.head, axis)));
+    if (sides) return sides;
+  }
+  return null;
+}
+
+/** Follows the saw: every rip first, then crosscuts and rips in turn. */
+export function finishOf({ stock, root }: Sheet, { stocks, keep }: Problem): Finish {
+  const finish = { squaredOffcuts: 0, cuts: 0 };
+
+  function divide(block: Block, length: number, width: number, axis: Axis): void {
+    for (;;) {
+      const sides = block.axis === axis ? [block.head, block.tail] : splitByChance(block, axis);
+      if (!sides) break;
+      finish.cuts++;
+      divide(sides[0], length, width, axis);
+      block = sides[1];
+    }
+    if (axis === STACK && (block.axis !== PART || block.length < length)) saw(block, length, block.width, ROW);
+    if (axis === ROW && (block.axis !== PART || block.width < width)) saw(block, block.length, width, STACK);
+  }
+
+  function saw(block: Block, length: number, width: number, axis: Axis): void {
+    const spareLength = axis === ROW ? length - block.length : length;
+    const spareWidth = axis === STACK ? width - block.width : width;
+    if (spareLength > 0 && spareWidth > 0) finish.cuts++;
+    if (spareLength >= keep.length && spareWidth >= keep.width)
+      finish.squaredOffcuts += (spareLength * spareWidth) ** 2;
+    divide(block, length, width, axis);
+  }
+
+  saw(root, stocks[stock].length, stocks[stock].width, STACK);
+  return finish;
+}

@@ -1,0 +1,135 @@
+import { EMPTY, filterParts, kindsIn } from './block';
+import type { Problem } from './problem';
+import type { Random } from './random';
+import type { Sheet } from './sheet';
+import { type Column, EPSILON, Simplex } from './simplex';
+import type { Task } from './task';
+import { P } from './tune';
+
+/** What each kind of part is worth, and what a sheet of each stock must beat to be of use. */
+export type Prices = { values: number[]; hurdles: number[]; inUse: Sheet[] };
+/** Finds sheets worth more than their hurdle, trying harder with `effort`. */
+export type Pricer = (rest: Problem, prices: Prices, effort: number) => Task<Sheet[]>;
+
+export type Relaxed = { cost: number; mix: { sheet: Sheet; amount: number }[]; spare: Sheet[]; prices: Prices };
+
+const EVERY = P('every', 10),
+  EG = P('eg', 0.002),
+  BOX = P('box', 1.3),
+  WIDEN = P('widen', 1.15),
+  POOL = P('pool', 2);
+/** Leaving parts out costs this many times the dearest stock's rate. */
+const SHORTAGE = 50;
+
+/** The sheet without the parts that the rest of the job no longer needs. */
+function clipped(sheet: Sheet, { kinds }: Problem, taken: number[]): Sheet {
+  const inside = kindsIn(sheet.root);
+  let hasSurplus = false;
+  for (let i = 0; i < inside.length; i++) if (++taken[inside[i]] > kinds[inside[i]].qty) hasSurplus = true;
+  const root = hasSurplus ? filterParts(sheet.root, (kind) => taken[kind]-- <= kinds[kind].qty) : sheet.root;
+  for (let i = 0; i < inside.length; i++) taken[inside[i]] = 0;
+  return hasSurplus ? { stock: sheet.stock, root } : sheet;
+}
+
+/** Column generation: the cheapest mix of sheets for the job if a layout could be used a fraction of a time. */
+export function* relax(rest: Problem, known: Sheet[], pricer: Pricer, effort: number, random: Random): Task<Relaxed> {
+  const { kinds, stocks } = rest;
+  const unit = Math.max(...stocks.map(({ cost }) => cost)) || 1;
+  const rates = stocks.map(({ cost, area }) => cost / unit / area).filter((rate) => rate > 0);
+  const lowRate = Math.min(...rates, 1 / rest.largestStock);
+  const highRate = Math.max(...rates, lowRate);
+  const targets: number[] = [];
+  const slacks: Column[] = [];
+  const slack = (row: number, count: number, cost: number): Column => ({
+    rows: [row],
+    counts: [count],
+    cost,
+    sheet: null,
+  });
+  // Targets are nudged apart so that ties do not stall the simplex method.
+  const kindRows = kinds.map(({ qty }) => (qty > 0 ? targets.push(qty - 1e-5 * random()) - 1 : -1));
+  const wanted = kinds.filter(({ qty }) => qty > 0);
+  const stockRows = stocks.map(({ qty }) => (qty > 0 && qty < Infinity ? targets.push(-qty) - 1 : -1));
+  targets.forEach((_, row) => slacks.push(slack(row, -1, 0)));
+  // Going without a part starts cheap and gets dearer, which holds the prices near the parts' areas while they settle.
+  const shortages = wanted.map(({ area }, row) => slack(row, 1, BOX * lowRate * area));
+  const ceilings = wanted.map(({ area }) => SHORTAGE * highRate * area + 1);
+  const lp = new Simplex([...shortages, ...slacks.slice(shortages.length)], targets);
+  slacks.push(...shortages);
+
+  const taken = kinds.map(() => 0);
+  function columnOf(sheet: Sheet): Column {
+    const rows: number[] = [];
+    const counts: number[] = [];
+    const inside = kindsIn(sheet.root);
+    for (let i = 0; i < inside.length; i++) {
+      const at = rows.indexOf(kindRows[inside[i]]);
+      if (at >= 0) counts[at]++;
+      else counts[rows.push(kindRows[inside[i]]) - 1] = 1;
+    }
+    if (stockRows[sheet.stock] >= 0) counts[rows.push(stockRows[sheet.stock]) - 1] = -1;
+    return { rows, counts, cost: stocks[sheet.stock].cost / unit, sheet };
+  }
+
+  let pool: Column[] = [];
+  for (const sheet of new Set(known)) {
+    const useful = clipped(sheet, rest, taken);
+    if (useful.root !== EMPTY && stocks[sheet.stock].qty > 0) pool.push(columnOf(useful));
+    yield;
+  }
+
+  function mostPromising(columns: Column[], least: number): Column | null {
+    let found: Column | null = null;
+    for (let i = 0, lowest = -least; i < columns.length; i++) {
+      const reduced = lp.reducedCost(columns[i]);
+      if (reduced >= lowest) continue;
+      found = columns[i];
+      lowest = reduced;
+    }
+    return found;
+  }
+
+  function prices(): Prices {
+    const inUse: Sheet[] = [];
+    for (let i = 0; i < lp.basis.length; i++) if (lp.basis[i].sheet) inUse.push(lp.basis[i].sheet as Sheet);
+    return {
+      values: kindRows.map((row) => (row < 0 || lp.duals[row] < EPSILON ? 0 : lp.duals[row])),
+      hurdles: stocks.map(({ cost, qty }, i) => (qty > 0 ? cost / unit + (lp.duals[stockRows[i]] ?? 0) : Infinity)),
+      inUse,
+    };
+  }
+
+  function widen(): boolean {
+    const short = shortages.filter(
+      (column, row) => column.cost < ceilings[row] && lp.amounts[lp.basis.indexOf(column)] > 1e-4,
+    );
+    for (const column of short)
+      lp.reprice(column, column.cost * WIDEN * (column.cost > 2 * highRate * wanted[column.rows[0]].area ? 1.5 : 1));
+    return short.length > 0;
+  }
+
+  const leastGain = rest.isLumber ? EPSILON : EG;
+  const poolSize = POOL * targets.length + 20;
+  for (let pivots = 0, sincePricing = -targets.length; pivots < 200 * targets.length; pivots++) {
+    let column = mostPromising(slacks, EPSILON) ?? (sincePricing++ < EVERY ? mostPromising(pool, leastGain) : null);
+    if (!column) {
+      sincePricing = 0;
+      if (pool.length > 1.5 * poolSize) {
+        const ranked = pool.map((kept) => ({ kept, reduced: lp.reducedCost(kept) }));
+        pool = ranked
+          .sort((a, b) => a.reduced - b.reduced)
+          .slice(0, poolSize)
+          .map(({ kept }) => kept);
+      }
+      const fresh = (yield* pricer(rest, prices(), effort)).map(columnOf);
+      pool.push(...fresh);
+      column = mostPromising(fresh, EPSILON) ?? mostPromising(pool, leastGain);
+    }
+    if (column ? !lp.enter(column) : !widen()) break;
+    yield;
+  }
+  const mix = lp.basis.flatMap(({ sheet }, i) =>
+    sheet && lp.amounts[i] > 1e-3 ? [{ sheet, amount: lp.amounts[i] }] : [],
+  );
+  return { cost: lp.cost * unit, mix, spare: pool.map(({ sheet }) => sheet as Sheet), prices: prices() };
+}

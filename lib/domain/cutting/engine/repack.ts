@@ -1,0 +1,89 @@
+import type { Problem } from './problem';
+import type { Random } from './random';
+import type { Task } from './task';
+import { P } from './tune';
+import type { Workbench } from './workbench';
+
+const RUINS = P('ruins', 5),
+  NOISE = P('noise', 0.35);
+const HEAT = P('heat', 0.015),
+  ROOM = P('room', 0.3),
+  GROW = P('grow', 0.0003),
+  DECAY = P('decay', 0.85),
+  POW = P('pow', 1.1),
+  PERIOD = P('period', 500),
+  HOPE = P('hope', 0.1);
+/** One step tries no more of the loose parts than this. */
+const MOST_TRIED = 50;
+
+/**
+ * Ruin and recreate, after Gardeyn and Wauters: works loose parts into the bench's sheets.
+ * A part that stays out grows in value until it displaces easier ones.
+ */
+export class Repacker {
+  loose: number[] = [];
+  private readonly base: number[];
+  private readonly values: number[];
+  private readonly meanArea: number;
+  private steps = 0;
+
+  constructor(
+    private readonly problem: Problem,
+    private readonly bench: Workbench,
+    private readonly random: Random,
+  ) {
+    const meanArea = (this.meanArea = problem.partArea / problem.partCount);
+    this.base = problem.kinds.map(({ area }) => meanArea * (area / meanArea) ** POW);
+    this.values = this.base.slice();
+  }
+
+  /** Runs until nothing is loose or the steps are spent. `onLeast` hears of each new least loose area. */
+  *settle(parts: number[], steps: number, onLeast?: () => Task): Task<boolean> {
+    const { bench, problem } = this;
+    this.loose = (yield* bench.putAll(parts, this.values, 0, Infinity)) ?? parts;
+    for (let least = Infinity; this.loose.length > 0; steps--) {
+      if (onLeast) {
+        const area = this.loose.reduce((sum, kind) => sum + problem.kinds[kind].area, 0);
+        if (area < least) yield* onLeast();
+        least = Math.min(least, area);
+      }
+      if (steps <= 0) return false;
+      yield* this.step();
+    }
+    return true;
+  }
+
+  private *step(): Task {
+    const { bench, random, values, base, loose } = this;
+    const first = loose.length > MOST_TRIED ? (random() * (loose.length - MOST_TRIED + 1)) | 0 : 0;
+    const parts = loose.slice(first, first + MOST_TRIED);
+    let allowed = -HEAT * this.meanArea * Math.log(1 - random());
+    for (let i = 0; i < parts.length; i++) {
+      const kind = parts[i];
+      if (i === 0 || kind !== parts[i - 1]) values[kind] += GROW * base[kind];
+      allowed += values[kind];
+    }
+    if (++this.steps % PERIOD === 0) {
+      for (let k = 0; k < values.length; k++) values[k] = base[k] + (values[k] - base[k]) * DECAY;
+    }
+
+    const before = bench.sheets;
+    const roomBefore = this.room();
+    bench.ruin(1 + ((random() * RUINS) | 0), parts);
+    const out = yield* bench.putAll(parts, values, NOISE, allowed + HOPE * this.meanArea);
+    let lost = 0;
+    for (let i = 0; out && i < out.length; i++) lost += values[out[i]];
+    if (!out || (lost > 0 && lost - this.room() > allowed - roomBefore)) bench.sheets = before;
+    else
+      this.loose = loose.length > MOST_TRIED ? loose.slice(0, first).concat(out, loose.slice(first + MOST_TRIED)) : out;
+    yield;
+  }
+
+  /** Free area in a few large spaces is where the next part will go. */
+  private room(): number {
+    const { sheets } = this.bench;
+    let sum = 0;
+    for (let i = 0; i < sheets.length; i++) sum += sheets[i].largest * sheets[i].largest;
+    return (ROOM * sum) / this.problem.largestStock;
+  }
+}

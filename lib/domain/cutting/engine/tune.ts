@@ -1,0 +1,1 @@
+export const P = (name: string, value: number): number => Number(process.env[`P_${name}`] ?? value);
