@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/Screen';
-import { useText } from '@/context/text';
-
-export default function JournalTab(): ReactNode {
-  return <Screen tab title={useText()('common.tabs.journal')} />;
-}
+export { JournalScreen as default } from '@/components/journal/JournalScreen';

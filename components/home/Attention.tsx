@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { MoneyOwed } from '@/context/documents';
+import { useFormats, useText } from '@/context/text';
+
+import { ListRow } from '../ListRow';
+import { GradientPanel } from '../ResultCard';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+
+/** Money owed, a line for each currency, and what is running out. */
+export function Attention({ owed, lowStock }: { owed: MoneyOwed[]; lowStock: number }): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const sums = owed.filter(({ outstanding }) => outstanding > 0);
+  const spoken = [t('home.owed'), ...sums.map(({ outstanding, currency }) => format.money(outstanding, currency))].join(
+    ', ',
+  );
+  return (
+    <>
+      {sums.length > 0 && (
+        <Touch label={spoken} onPress={() => router.navigate('/business?segment=documents')}>
+          <GradientPanel>
+            <Text type="label" tone="onAccent">
+              {t('home.owed')}
+            </Text>
+            {sums.map(({ currency, outstanding, overdue }) => (
+              <Text key={currency} type="figure" tone="onAccent">
+                {format.money(outstanding, currency)}
+                {overdue > 0 && (
+                  <Text
+                    type="small"
+                    tone="onAccent"
+                  >{`\n${t('home.overdue', { amount: format.money(overdue, currency) })}`}</Text>
+                )}
+              </Text>
+            ))}
+          </GradientPanel>
+        </Touch>
+      )}
+      {lowStock > 0 && (
+        <ListRow
+          card
+          icon="alert-circle-outline"
+          hue="amber"
+          title={t('home.lowStock', { count: lowStock })}
+          onPress={() => router.navigate('/business?segment=inventory&low=1')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useRef, useState, type ReactNode } from 'react';
+
+import { showToast } from '@/context/notices';
+import { useText } from '@/context/text';
+import { Viewfinder, type Shutter } from '@/lib/platform/camera';
+import type { KeptPhoto } from '@/lib/platform/photos';
+
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+
+export function CameraSheet({ onTaken, onClose }: { onTaken(photo: KeptPhoto): void; onClose(): void }): ReactNode {
+  const t = useText();
+  const shutter = useRef<Shutter>(null);
+  const [ready, setReady] = useState(false);
+
+  async function take(): Promise<void> {
+    if (shutter.current) onTaken(await shutter.current.take());
+    onClose();
+  }
+
+  function giveUp(): void {
+    onClose();
+    showToast({ message: t('journal.photo.unavailable'), failed: true });
+  }
+
+  return (
+    <Sheet
+      scroll={false}
+      title={t('journal.photo.camera')}
+      onClose={onClose}
+      footer={<Button icon="camera" label={t('journal.photo.take')} disabled={!ready} onPress={take} />}
+    >
+      <Viewfinder ref={shutter} onReady={() => setReady(true)} onFault={giveUp} />
+    </Sheet>
+  );
+}

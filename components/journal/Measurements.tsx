@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+
+import { useDraftForm } from '@/context/form';
+import type { EntryEditor } from '@/context/journal';
+import { showToast } from '@/context/notices';
+import { useSetting } from '@/context/settings';
+import { useFormats, useText } from '@/context/text';
+import type { Measurement } from '@/lib/domain/records/journal';
+import { newId } from '@/lib/platform/ids';
+
+import { Button, IconButton } from '../Button';
+import { Card } from '../Card';
+import { FormField } from '../fields/FormField';
+import { SizeField } from '../fields/SizeField';
+import { TextField } from '../fields/TextField';
+import { FormSheet } from '../FormSheet';
+import { ListRow } from '../ListRow';
+import { UnitToggle } from '../UnitToggle';
+
+type Props = { editor: EntryEditor; /** Names the entry in draft keys. */ owner: string };
+
+function MeasurementSheet({
+  editor,
+  owner,
+  saved,
+  onClose,
+}: Props & { saved: Measurement | null; onClose(): void }): ReactNode {
+  const t = useText();
+  const units = useSetting('units');
+  const form = useDraftForm(`measurement:${saved?.id ?? owner}`, {
+    label: saved?.label ?? '',
+    size: saved?.size ?? '',
+    units: saved?.units ?? units,
+  });
+  const [id] = useState(() => saved?.id ?? newId());
+  return (
+    <FormSheet
+      title={t('journal.measurement.one')}
+      form={form}
+      onClose={onClose}
+      onSave={(values) => editor.putMeasurement(id, { ...values, id })}
+    >
+      <UnitToggle value={form.watch('units')} onChange={(next) => form.setValue('units', next)} />
+      <FormField form={form} name="label" as={TextField} label={t('journal.measurement.label')} required autoFocus />
+      <FormField
+        form={form}
+        name="size"
+        as={SizeField}
+        label={t('journal.measurement.size')}
+        units={form.watch('units')}
+        allowZero
+        required
+      />
+    </FormSheet>
+  );
+}
+
+export function Measurements({ editor, owner }: Props): ReactNode {
+  const t = useText();
+  const format = useFormats();
+  const [open, setOpen] = useState<{ saved: Measurement | null } | null>(null);
+
+  function remove(measurement: Measurement): void {
+    editor.putMeasurement(measurement.id, null);
+    showToast({
+      message: t('journal.measurement.removed'),
+      action: { label: t('common.undo'), onPress: () => editor.putMeasurement(measurement.id, measurement) },
+    });
+  }
+
+  return (
+    <Card title={t('journal.measurement.title')}>
+      {editor.entry.measurements.map((saved) => (
+        <ListRow
+          key={saved.id}
+          card
+          title={saved.label || t('journal.measurement.one')}
+          value={format.size(saved.size, { units: saved.units, fine: true })}
+          onPress={() => setOpen({ saved })}
+          actions={
+            <IconButton
+              danger
+              icon="trash-outline"
+              label={t('journal.measurement.remove')}
+              onPress={() => remove(saved)}
+            />
+          }
+        />
+      ))}
+      <Button
+        look="tinted"
+        icon="resize-outline"
+        label={t('journal.measurement.add')}
+        onPress={() => setOpen({ saved: null })}
+      />
+      {open && <MeasurementSheet editor={editor} owner={owner} saved={open.saved} onClose={() => setOpen(null)} />}
+    </Card>
+  );
+}
