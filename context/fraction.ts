@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 
 import {
@@ -13,12 +14,14 @@ import {
 } from '@/lib/domain/fraction/calculator';
 import { keyFromKeyboard } from '@/lib/domain/fraction/keyboard';
 import { lengthOf, type Sum } from '@/lib/domain/fraction/quantity';
+import { displayLines, type DisplayLines } from '@/lib/domain/fraction/readout';
 import type { Notation } from '@/lib/domain/fraction/typing';
 import { shownSize, type SizeStyle } from '@/lib/domain/numbers/format-size';
 import type { Size } from '@/lib/domain/numbers/size';
 
 import { readDraft, setDraft, useDraft } from './drafts';
 import { feel } from './feel';
+import { useSession, store } from './store';
 import { currentFormats, useFormats } from './text';
 
 // Three drafts, so that a digit redraws and saves neither the history nor the controls.
@@ -26,6 +29,7 @@ const SESSION = 'fraction';
 const HISTORY = 'fraction:history';
 const STYLE = 'fraction:style';
 
+type State = ReturnType<typeof store.getState>;
 type History = { sums: Sum[] };
 type StyleChoices = Partial<Pick<SizeStyle, 'units' | 'precision' | 'inchStyle'>>;
 
@@ -35,13 +39,26 @@ const session = (): Calculator => ({ ...CLEARED, ...readDraft<Calculator>(SESSIO
 const history = (): Sum[] => readDraft<History>(HISTORY)?.sums ?? [];
 const currentStyle = (): SizeStyle => ({ ...currentFormats().sizeStyle, ...readDraft<StyleChoices>(STYLE) });
 
-export const currentNotation = (): Notation => ({
+const currentNotation = (): Notation => ({
   units: currentStyle().units,
   separators: currentFormats().region.separators,
 });
 
-export const useCalculator = (): Calculator => useDraft(SESSION, CLEARED)[0];
 export const useCalculatorStyle = (): SizeStyle => useDraft(STYLE, useFormats().sizeStyle)[0];
+
+const selectLines = createSelector(
+  [({ drafts }: State) => drafts[SESSION], ({ drafts }: State) => drafts[STYLE], currentFormats],
+  () => displayLines(session(), currentStyle(), currentNotation()),
+);
+
+/** Each line of the display listens by itself, so a key press redraws only those that it changes. */
+export const useDisplayLine = <Name extends keyof DisplayLines>(name: Name): DisplayLines[Name] =>
+  useSession((state) => selectLines(state)[name]);
+
+export function currentFigure(): string {
+  const { figure, implied } = selectLines(store.getState());
+  return figure + implied;
+}
 
 /** Newest first. */
 export function useHistory(): (Sum & { id: string })[] {

@@ -24,7 +24,7 @@ test('fractions add up, and equals repeats', { tag: '@check-3' }, async ({ page 
   await checkScreen(page, 'fraction-typing');
   await tapKeys(page, '=');
   await expect(figure(page)).toHaveText('9 1/8"');
-  await expect(page.getByTestId('other-forms')).toHaveText('9.125" · ≈ 231.8 mm');
+  await expect(page.getByTestId('otherForms')).toHaveText('9.125" · ≈ 231.8 mm');
   await tapKeys(page, '=');
   await expect(figure(page)).toHaveText('14 3/4"');
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, TARGET } from '@/constants/tokens';
@@ -8,7 +8,6 @@ import { useTheme } from '@/context/theme';
 import type { Key } from '@/lib/domain/fraction/calculator';
 
 import { Icon } from '../Icon';
-import type { Tone } from '../Text';
 import { Touch } from '../Touch';
 import { PanelText } from './PanelText';
 import { SlotGlyph } from './SlotGlyph';
@@ -47,12 +46,12 @@ const ROWS: Name[][] = [
   ['mm', 0, 'point', 'equals'],
 ];
 
-const TONES: Record<Look, Tone> = {
-  digit: 'text',
-  word: 'muted',
-  operator: 'accent',
-  clear: 'danger',
-  equals: 'onAccent',
+const FACES: Record<Look, ComponentProps<typeof PanelText>> = {
+  digit: { type: 'large' },
+  word: { type: 'title', tone: 'muted' },
+  operator: { type: 'figure', tone: 'accent', allowFontScaling: false },
+  clear: { type: 'title', tone: 'danger' },
+  equals: { type: 'figure', tone: 'onAccent', allowFontScaling: false },
 };
 
 function KeyButton({ name }: { name: Name }): ReactNode {
@@ -75,11 +74,7 @@ function KeyButton({ name }: { name: Name }): ReactNode {
   function drawFace(): ReactNode {
     if (name === 'backspace') return <Icon name="backspace-outline" size={26} />;
     if (name === 'numerator' || name === 'denominator') return <SlotGlyph slot={name} />;
-    return (
-      <PanelText type={look === 'word' || look === 'clear' ? 'title' : 'large'} tone={TONES[look]}>
-        {face}
-      </PanelText>
-    );
+    return <PanelText {...FACES[look]}>{face}</PanelText>;
   }
 
   return (

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { FONT } from '@/constants/tokens';
+import { useCalculatorStyle, useDisplayLine } from '@/context/fraction';
 import { tapeAround } from '@/lib/domain/fraction/tape';
-import type { SizeStyle } from '@/lib/domain/numbers/format-size';
-import { millimetres, type Size } from '@/lib/domain/numbers/size';
+import { loadSize, millimetres, type StoredSize } from '@/lib/domain/numbers/size';
 
 // A tape measure is the same colour in any light.
 const BLADE = '#FACC15';
@@ -14,39 +14,51 @@ const MARK = '#C81E1E';
 
 const TICK_GAP = 9;
 const LABEL_HEIGHT = 15;
+const HALF_DIGIT = 4;
 const HOOK = millimetres(0);
 
-type Props = { size: Size | null; style: SizeStyle; width: number; height: number };
+type Props = { width: number; height: number };
 
-/** The stretch of a tape measure around a size. What is no length, or is negative, gets no mark. */
-export function Tape({ size, style, width, height }: Props): ReactNode {
+const Blade = memo(function Blade({ length, width, height }: Props & { length: StoredSize | null }): ReactNode {
+  const style = useCalculatorStyle();
+  const size = length === null ? null : loadSize(length);
   const marked = size?.gte(0) ? size : null;
   const middle = Math.round(width / 2);
-  const ticks = tapeAround(marked ?? HOOK, style, middle / TICK_GAP + 2);
+  const ticks = tapeAround(marked ?? HOOK, style, middle / TICK_GAP);
   const xOf = (offset: number): number => Math.round(middle + offset * TICK_GAP);
   const reach = height - LABEL_HEIGHT;
-  const lines = ticks.map(({ offset, length }) => `M${xOf(offset)} 0v${Math.round(length * reach)}`).join('');
+  const lines = ticks.map((tick) => `M${xOf(tick.offset)} 0v${Math.round(tick.length * reach)}`).join('');
+  // A number cut off by the edge would read as another number.
+  const numbered = ticks.filter(
+    ({ offset, label }) => label && Math.abs(offset) * TICK_GAP + (label.length + 2) * HALF_DIGIT < middle,
+  );
   return (
     <View aria-hidden testID="tape" style={{ height, backgroundColor: BLADE }}>
       <Svg width={width} height={height}>
         <Path d={lines} stroke={INK} strokeWidth={1.5} />
-        {ticks
-          .filter(({ label }) => label)
-          .map(({ offset, label }, index) => (
-            <SvgText
-              key={index}
-              x={xOf(offset)}
-              y={height - 3}
-              fill={INK}
-              fontFamily={FONT.bold}
-              fontSize={13}
-              textAnchor="middle"
-            >
-              {label}
-            </SvgText>
-          ))}
+        {numbered.map(({ offset, label }, index) => (
+          <SvgText
+            key={index}
+            x={xOf(offset)}
+            y={height - 3}
+            fill={INK}
+            fontFamily={FONT.bold}
+            fontSize={13}
+            textAnchor="middle"
+          >
+            {label}
+          </SvgText>
+        ))}
         {marked && <Path d={`M${middle - 7} 0h14l-5.5 8V${reach}h-3V8z`} fill={MARK} />}
       </Svg>
     </View>
   );
+});
+
+/**
+ * The stretch of a tape measure around the result. What is no length, or is negative, gets no mark. It is drawn just
+ * after the figures, so that they never wait for it.
+ */
+export function Tape(props: Props): ReactNode {
+  return <Blade length={useDeferredValue(useDisplayLine('length'))} {...props} />;
 }

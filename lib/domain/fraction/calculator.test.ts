@@ -95,6 +95,7 @@ test.each([
 });
 
 test('after dividing by zero the sum carries on with another divisor', () => {
+  expect(read(type('5:0=')).figure).toBe('–');
   expect(read(type('5:0=2=')).figure).toBe('2 1/2"');
 });
 
@@ -102,6 +103,7 @@ test('the display previews the result and shows what is implied', () => {
   expect(read(type('3 1/2+5 5/8'))).toMatchObject({ expression: '3 1/2" +', implied: '"', preview: '= 9 1/8"' });
   expect(read(type('3 1'))).toMatchObject({ implied: '/_"', preview: '' });
   expect(read(type('600*3', METRIC), METRIC)).toMatchObject({ implied: '', preview: '= 1800 mm' });
+  expect(read(type('18mm+')).expression).toBe('18 mm +');
   expect(read(type(`3*2'`)).expression).toBe('3 ×');
   expect(read(type('100:3=*3=')).expression).toBe('33 1/3" × 3 =');
 });

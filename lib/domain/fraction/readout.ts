@@ -1,11 +1,11 @@
 import type { SizeStyle } from '../numbers/format-size';
-import { BASE_UNIT } from '../numbers/size';
+import { BASE_UNIT, type StoredSize } from '../numbers/size';
 import { barePower, preview, type Calculator } from './calculator';
 import { ZERO, type Quantity } from './quantity';
-import { spellOperand, spellResult, spellSum, unitMark } from './spelling';
+import { otherForms, roundingOf, spellOperand, spellResult, spellSum, unitMark, type Rounding } from './spelling';
 import { hasUnit, lastTerm, openSlots, type Notation } from './typing';
 
-export type Readout = {
+type Readout = {
   /** The sum so far. */
   expression: string;
   /** What is being typed, or else the result. */
@@ -38,11 +38,37 @@ export function readoutOf(state: Calculator, style: SizeStyle, notation: Notatio
   // Once 3 × is followed by a length, the 3 shows as the count that it has become.
   const counted = totalAsCount && ahead.sums.at(-1)?.left === totalAsCount;
   const expression = expressionOf(counted ? { ...state, total: totalAsCount } : state, style);
+  // The total must not pass for the answer to a sum that was refused.
+  if (state.fault && operator && !entry && !held) return { expression, figure: '–', implied: '', preview: '', value };
   if (!entry && !(held && operator))
     return { expression, figure: spellResult(held ?? total ?? ZERO, style), implied: '', preview: '', value };
 
-  const figure = held ? spellOperand(held, style) : entry;
+  const figure = held ? spellResult(held, style) : entry;
   const implied = held ? '' : impliedBy(state, style);
   const saysMore = result !== '' && (operator !== null || result !== figure + implied);
   return { expression, figure, implied, preview: saysMore ? `= ${result}`.replace('= ≈', '≈') : '', value };
+}
+
+/** Everything on the display as plain values, so that what a key press left alone is easy to tell. */
+export type DisplayLines = Omit<Readout, 'value'> & {
+  memory: string;
+  otherForms: string;
+  roundedBy: string;
+  roundedSide: Rounding['side'] | null;
+  fault: string | null;
+  length: StoredSize | null;
+};
+
+export function displayLines(state: Calculator, style: SizeStyle, notation: Notation): DisplayLines {
+  const { value, ...readout } = readoutOf(state, style, notation);
+  const rounding = value && roundingOf(value, style);
+  return {
+    ...readout,
+    memory: state.memory ? `M ${spellOperand(state.memory, style)}` : '',
+    otherForms: value ? otherForms(value, style).join(' · ') : '',
+    roundedBy: rounding?.by ?? '',
+    roundedSide: rounding?.side ?? null,
+    fault: state.fault,
+    length: value?.power === 1 ? value.amount : null,
+  };
 }

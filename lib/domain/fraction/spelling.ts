@@ -49,7 +49,10 @@ export function spellOperand(value: Quantity, style: SizeStyle): string {
   const amount = amountOf(value);
   if (value.power === 1) {
     const fine = formatSize(amount, { ...style, fine: true });
-    return fine.startsWith('≈') ? spellExactly(amount, style) : fine;
+    if (!fine.startsWith('≈')) return fine;
+    // 18 mm has no exact spelling in inches.
+    const metric = formatSize(amount, { ...style, units: 'metric' });
+    return metric.startsWith('≈') || readsAsFraction(sizeIn(amount, 'in')) ? spellExactly(amount, style) : metric;
   }
   const decimal = spellResult(value, style);
   return value.power === 0 && decimal.startsWith('≈') && readsAsFraction(amount) ? mixedNumber(amount) : decimal;
