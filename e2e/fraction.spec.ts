@@ -13,6 +13,7 @@ import {
   toast,
 } from './support/app';
 import { tapKeys } from './support/fraction';
+import { addProject } from './support/projects';
 
 const figure = (page) => page.getByTestId('figure');
 
@@ -126,6 +127,44 @@ test('a hardware keyboard types sums, except while a sheet has the keys', async 
   await expect(toast(page)).toContainText('length above zero');
 });
 
+test('the size shown goes to a cut list and a project, each with a link', async ({ page }) => {
+  const sendAndFollow = async (message) => {
+    await tap(page, 'Send');
+    await expect(toast(page)).toContainText(message);
+    await toast(page).getByRole('button', { name: 'Open' }).click();
+  };
+  await open(page);
+  await addProject(page, 'Desk');
+  await open(page, '/tools/fraction');
+  await tapKeys(page, '100÷3=');
+  await tap(page, 'Send to');
+  await choose(page, 'Sheet goods');
+  await fill(page, { Label: 'Shelf', 'List name': 'Carcass' });
+  await tap(page, 'Send');
+  await expect(front(page)).toContainText('Needed');
+  await fill(page, { Width: '11 1/4' });
+  await tap(page, 'Send');
+  await expect(toast(page)).toContainText('33 5/16" sent to Carcass');
+
+  await tapKeys(page, '20');
+  await tap(page, 'Send to');
+  await fill(page, { Label: 'Side', Width: '12' });
+  await sendAndFollow('20" sent to Carcass');
+  await expect(front(page)).toContainText('33 5/16" × 11 1/4"');
+  await expect(front(page)).toContainText('20" × 12"');
+  await page.keyboard.type('99');
+  await tap(page, 'Back');
+  await expect(figure(page)).toHaveText('20"');
+
+  await tap(page, 'Send to');
+  await choose(page, 'Project note');
+  await fill(page, { Label: 'Apron' });
+  await tap(page, /^Project:/);
+  await tap(page, 'Desk');
+  await sendAndFollow('20" sent to Desk');
+  await expect(front(page)).toContainText('Apron: 20"');
+});
+
 for (const [width, height] of [
   [360, 640],
   [320, 568],
@@ -143,6 +182,7 @@ for (const [width, height] of [
     expect(before.filter((key) => key.width <= 44 || key.height <= 44 || key.bottom > height)).toEqual([]);
     await page.keyboard.type('9999 63/64*7' + '\n'.repeat(12));
     await expect(front(page).getByRole('alert')).toContainText('too large');
+    await checkScreen(page, `fraction-fault-${width}`);
     expect(await keys()).toEqual(before);
     await page.keyboard.type('18mm\n');
     await tap(page, 'Add to memory');

@@ -1,7 +1,7 @@
 import { memo, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
 import { useDisplayLine } from '@/context/fraction';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
@@ -15,6 +15,8 @@ import { Tape } from './Tape';
 const ROOMY_HEIGHT = 220;
 /** What the lines above and below the figure take. */
 const LINES_HEIGHT = 66;
+/** On the very smallest phones the tape gives way to the figures. */
+const LOWEST_TAPE = 26;
 
 type LineProps = ComponentProps<typeof PanelText> & {
   name: 'memory' | 'expression' | 'preview' | 'otherForms';
@@ -59,7 +61,7 @@ export const Display = memo(function Display(): ReactNode {
   const [{ width, height }, setRoom] = useState({ width: screen.width, height: screen.height / 3 });
   const roomy = height >= ROOMY_HEIGHT;
   const emphasis = roomy ? 'title' : 'control';
-  const tapeHeight = Math.min(60, Math.round(height / 4.4));
+  const tapeHeight = Math.min(60, Math.round(height / 4.4), height - LINES_HEIGHT - TARGET);
   return (
     <GradientPanel
       style={styles.panel}
@@ -82,7 +84,7 @@ export const Display = memo(function Display(): ReactNode {
             <Fault />
           </View>
         </View>
-        <Tape width={width} height={tapeHeight} />
+        {tapeHeight >= LOWEST_TAPE && <Tape width={width} height={tapeHeight} />}
       </View>
     </GradientPanel>
   );
