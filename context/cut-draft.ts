@@ -18,6 +18,8 @@ const NO_TICKS: string[] = [];
 type CutDraft = {
   work: CutWork;
   change: ChangeWork;
+  /** The list as it is now, which a handler's own copy may not be. */
+  latest(): CutWork;
   /** Starts the next list on the same materials, stock and prices. */
   clearParts(): void;
   /** Returns a function that undoes it. */
@@ -50,20 +52,25 @@ export function useCutDraft(type: CutType): CutDraft {
   const inputs = useMemo(() => inputsOf(kept.inputs, kept.units), [inputsOf, kept.inputs, kept.units]);
   const work = useMemo(() => workOf(kept, inputs), [workOf, kept, inputs]);
 
+  const latest = useCallback(() => {
+    const own: Kept = readDraft(key) ?? NOTHING;
+    return workOf(own, inputsOf(own.inputs, own.units));
+  }, [key, inputsOf, workOf]);
+
   const change = useCallback<ChangeWork>(
     async (update) => {
-      const latest: Kept = readDraft(key) ?? NOTHING;
-      const current = workOf(latest, inputsOf(latest.inputs, latest.units));
+      const current = latest();
       const changes = update(current);
       const pinned = changes.inputs && { units: current.units, currency: current.currency };
-      setDraft<Kept>(key, { ...latest, ...pinned, ...changes });
+      setDraft<Kept>(key, { ...readDraft<Kept>(key), ...pinned, ...changes });
     },
-    [key, inputsOf, workOf],
+    [key, latest],
   );
 
   return {
     work,
     change,
+    latest,
     clearParts() {
       const { units, currency } = work;
       setDraft<Kept>(key, { units, currency, inputs: { materials: inputs.materials, stock: inputs.stock } });

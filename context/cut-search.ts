@@ -3,11 +3,14 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { withOffcuts } from '@/lib/domain/cut-list/offcuts';
 import { startPlanning, type Planning } from '@/lib/domain/cut-list/planning';
 import type { CutWork } from '@/lib/domain/cut-list/work';
-import type { CutInputs, CutResult } from '@/lib/domain/records/shop';
+import type { CutResult } from '@/lib/domain/records/shop';
 
 import type { ChangeWork } from './cut-draft';
 import { reportError } from './notices';
 import { readOffcuts } from './offcuts';
+
+/** Ticks name places in one plan, so they go with it. */
+const UNCUT = { ticks: [], cutAt: null };
 
 const SLICE_MS = 12;
 const MS_PER_MATERIAL = 3000;
@@ -22,7 +25,7 @@ export type Running = { result: CutResult; startedAt: number; budget: number };
 export type CutSearch = {
   running: Running | null;
   /** Saves the first-fit plan at once, then improves it. */
-  plan(inputs: CutInputs): Promise<void>;
+  plan(): Promise<void>;
   searchLonger(): void;
   /** Ends the search and saves the best plan. */
   stop(): Promise<void>;
@@ -37,8 +40,6 @@ export function useCutSearch({ type, units, result }: CutWork, change: ChangeWor
 
   return useMemo(() => {
     const stop = async (): Promise<void> => finish.current?.();
-    // Ticks name places in one plan, so they go with it.
-    const keep = (found: CutResult): Promise<void> => change(() => ({ result: found, ticks: [], cutAt: null }));
 
     function run(planning: Planning, budget: number): void {
       last.current = planning;
@@ -61,7 +62,9 @@ export function useCutSearch({ type, units, result }: CutWork, change: ChangeWor
         clearTimeout(timer);
         finish.current = null;
         try {
-          if (planning.result() !== saved) await keep(planning.result());
+          const found = planning.result();
+          const moved = found.plans.some(({ plan }, at) => plan.layouts !== saved.plans[at].plan.layouts);
+          if (found !== saved) await change(() => ({ result: found, ...(moved && UNCUT) }));
         } finally {
           setRunning(null);
         }
@@ -72,16 +75,21 @@ export function useCutSearch({ type, units, result }: CutWork, change: ChangeWor
     return {
       running,
       stop,
-      async plan(inputs) {
+      async plan() {
         await stop();
-        const planning = startPlanning(withOffcuts(inputs, await readOffcuts(type)), units);
-        await keep(planning.result());
-        run(planning, Math.min(planning.result().plans.length * MS_PER_MATERIAL, MOST_FIRST_MS));
+        const onHand = await readOffcuts(type);
+        let planning: Planning | undefined;
+        await change(({ inputs }) => {
+          planning = startPlanning(withOffcuts(inputs, onHand), units);
+          return { result: planning.result(), ...UNCUT };
+        });
+        if (planning) run(planning, Math.min(planning.result().plans.length * MS_PER_MATERIAL, MOST_FIRST_MS));
       },
       searchLonger() {
         if (!result || finish.current) return;
-        const ours = last.current && JSON.stringify(last.current.result()) === JSON.stringify(result) && last.current;
-        run(ours && !ours.finished() ? ours : startPlanning(result.inputs, units, result, Date.now() % 1e6), LONGER_MS);
+        const isOurs = last.current && JSON.stringify(last.current.result()) === JSON.stringify(result);
+        const resumed = isOurs && !last.current?.finished() ? last.current : null;
+        run(resumed ?? startPlanning(result.inputs, units, result, Date.now() % 1e6), LONGER_MS);
       },
     };
   }, [running, type, units, result, change]);

@@ -37,8 +37,7 @@ test(
     await addPart(page, { Length: '50', Quantity: '7', Label: 'Rail' });
     await addPart(page, { Length: '96', Label: 'Post' });
     await priceStock(page, '6.50');
-    await planCuts(page);
-    await tap(page, 'Save list');
+    await fromMenu(page, 'Save list');
     await checkScreen(page, 'cuts-save');
     await tap(page, 'Close');
     await saveCutList(page, 'Fence');
@@ -65,7 +64,7 @@ test(
     await expect(front(page)).not.toContainText('has changed');
 
     await tap(page, 'Mark as cut');
-    await expect(front(page)).toContainText('7 × 45 7/8"');
+    await expect(front(page)).toContainText('45 7/8" (7×)');
     await checkScreen(page, 'cuts-mark');
     await tap(page, 'Mark as cut');
     await expect(front(page)).toContainText('Cut on');
@@ -105,7 +104,7 @@ test(
 test('a part that does not fit says why, and one tap mends it', { tag: '@check-6' }, async ({ page }) => {
   await open(page, '/tools/sheet-cuts');
   await checkScreen(page, 'cuts-empty');
-  await addPart(page, { Width: '50', Length: '10' });
+  await fill(page, { Width: '50', Length: '10' });
   await planCuts(page);
   await expect(shown(page, 'unplaced')).toContainText('does not fit');
   await checkScreen(page, 'cuts-unplaced');
@@ -189,7 +188,7 @@ test('a cabinet is typed from the keyboard, planned by material, printed and exp
   await tap(page, 'More actions');
   await checkScreen(page, 'cuts-menu');
   await tap(page, 'Print or PDF');
-  await expect(page.frameLocator('iframe').locator('body')).toContainText('<b>Shelf, 28 3/8" × 11 3/32"');
+  await expect(page.frameLocator('iframe').locator('body')).toContainText('<b>Shelf · 28 3/8" × 11 3/32"');
   await checkScreen(page, 'cuts-print');
   await tap(page, 'Back');
 

@@ -7,21 +7,20 @@ import { showToast } from '@/context/notices';
 import { useText } from '@/context/text';
 import type { CutDetails, CutType } from '@/lib/domain/cut-list/work';
 
-import type { MenuItem } from '../MenuSheet';
 import { toolOf } from './bench';
 import { DetailsSheet } from './saved/DetailsSheet';
-import { Workbench } from './Workbench';
+import { Workbench, type BenchAction } from './Workbench';
 
 /** A cut optimizer with its unsaved list. */
 export function CutToolScreen({ type }: { type: CutType }): ReactNode {
   const t = useText();
-  const { work, change, clearParts, clearAll } = useCutDraft(type);
+  const { work, change, latest, clearParts, clearAll } = useCutDraft(type);
   const [saving, setSaving] = useState<'toKeep' | 'toPrice' | null>(null);
   // A new list gets a new bench: its first tab, and nothing to undo.
   const [round, setRound] = useState(0);
 
   async function save(details: CutDetails): Promise<void> {
-    const id = await putCutList({ ...work, ...details });
+    const id = await putCutList({ ...latest(), ...details });
     clearParts();
     setSaving(null);
     setRound(round + 1);
@@ -36,7 +35,12 @@ export function CutToolScreen({ type }: { type: CutType }): ReactNode {
     showToast({ message: t('cuts.menu.cleared'), action: { label: t('common.undo'), onPress: restore } });
   }
 
-  const saveItem: MenuItem = { label: t('cuts.saved.save'), icon: 'save-outline', onPress: () => setSaving('toKeep') };
+  const saveItem: BenchAction = {
+    label: t('cuts.saved.save'),
+    icon: 'save-outline',
+    needsPlan: true,
+    onPress: () => setSaving('toKeep'),
+  };
   return (
     <Workbench
       key={round}

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import type { ChangeWork } from '@/context/cut-draft';
 import { useCutSearch } from '@/context/cut-search';
-import { ask } from '@/context/notices';
-import { isOutdated } from '@/lib/domain/cut-list/planning';
 import type { CutWork } from '@/lib/domain/cut-list/work';
 
 import { Button } from '../Button';
@@ -18,16 +16,20 @@ import { PartsTab } from './editor/PartsTab';
 import { StockTab } from './editor/StockTab';
 import { PlanTab } from './plan/PlanTab';
 import { SearchProgress } from './plan/SearchProgress';
-import { useHistory } from './use-history';
 import { useExportCsv } from './use-export-csv';
+import { useHistory } from './use-history';
+import { usePlanning } from './use-planning';
 
 const TABS = ['parts', 'stock', 'plan'] as const;
+
+/** With `needsPlan`, a list without a current plan is planned first. */
+export type BenchAction = MenuItem & { needsPlan?: boolean };
 
 type Props = Pick<Bench, 'saved'> & {
   title: string;
   work: CutWork;
   change: ChangeWork;
-  menu: (MenuItem | false)[];
+  menu: (BenchAction | false)[];
   /** The main action once the plan is current. */
   next: MenuItem | null;
   /** Prices what the plan needs bought. */
@@ -38,7 +40,7 @@ type Props = Pick<Bench, 'saved'> & {
 
 /** The screen of one cut list, for both tools, saved or not. */
 export function Workbench({ title, work, saved, change, menu, next, onPrice, children }: Props): ReactNode {
-  const { type, inputs, result, ticks, cutAt } = work;
+  const { type, inputs, result } = work;
   const words = useCutWords(work);
   const { t } = words;
   const [tab, show] = useState<BenchTab>(result ? 'plan' : 'parts');
@@ -46,33 +48,16 @@ export function Workbench({ title, work, saved, change, menu, next, onPrice, chi
   const history = useHistory(change);
   const search = useCutSearch(work, change);
   const exportCsv = useExportCsv(work, title);
-  const outdated = useMemo(() => !!result && isOutdated(result, inputs), [result, inputs]);
-
-  const mayReplacePlan = async (): Promise<boolean> =>
-    (ticks.length === 0 && cutAt === null) ||
-    ask({
-      title: t('cuts.replace.title'),
-      message: t('cuts.replace.message'),
-      confirmLabel: t('cuts.replace.confirm'),
-    });
-
-  const plan: Bench['plan'] = async (fix) => {
-    Keyboard.dismiss();
-    if (!(await mayReplacePlan())) return;
-    if (fix) await history.edit(fix);
-    await search.plan(fix ? fix(inputs) : inputs);
-    show('plan');
-  };
-  const searchLonger = async (): Promise<void> => void ((await mayReplacePlan()) && search.searchLonger());
+  const { outdated, plan, ensurePlan, searchLonger, watchForm } = usePlanning(work, search, history.edit, show);
 
   function mainAction(): ReactNode {
     if (search.running) return <SearchProgress {...search.running} onStop={search.stop} />;
-    if (inputs.parts.length === 0) return null;
+    if (inputs.parts.length === 0 && tab !== 'parts') return null;
     if (!result || outdated)
       return (
         <Button icon="cut-outline" label={t(result ? 'cuts.plan.again' : 'cuts.plan.make')} onPress={() => plan()} />
       );
-    if (tab !== 'plan') return <Button label={t('cuts.plan.show')} onPress={() => show('plan')} />;
+    if (tab !== 'plan') return <Button key="show" label={t('cuts.plan.show')} onPress={ensurePlan} />;
     return next && <Button key="next" icon={next.icon} label={next.label} onPress={next.onPress} />;
   }
 
@@ -84,13 +69,29 @@ export function Workbench({ title, work, saved, change, menu, next, onPrice, chi
     },
     inputs.parts.length > 0 && { label: t('cuts.menu.csv'), icon: 'document-text-outline', onPress: exportCsv },
   ];
+  const menuItems = [...sharedMenu, ...menu].map((item) =>
+    item && item.needsPlan ? { ...item, onPress: async () => (await ensurePlan()) && item.onPress() } : item,
+  );
+  const bench = {
+    key: saved?.id ?? type,
+    work,
+    saved,
+    words,
+    change,
+    plan,
+    watchForm,
+    show,
+    endSearch: search.stop,
+    ...history,
+  };
+
   async function openMenu(): Promise<void> {
     await search.stop();
     setMenuOpen(true);
   }
 
   return (
-    <BenchContext value={{ key: saved?.id ?? type, work, saved, words, change, plan, show, ...history }}>
+    <BenchContext value={bench}>
       <Screen
         title={title}
         hue={toolOf(type).hue}
@@ -111,7 +112,7 @@ export function Workbench({ title, work, saved, change, menu, next, onPrice, chi
         {tab === 'plan' && (
           <PlanTab search={search} outdated={outdated} onSearchLonger={searchLonger} onPrice={onPrice} />
         )}
-        {menuOpen && <MenuSheet title={title} items={[...sharedMenu, ...menu]} onClose={() => setMenuOpen(false)} />}
+        {menuOpen && <MenuSheet title={title} items={menuItems} onClose={() => setMenuOpen(false)} />}
         {children}
       </Screen>
     </BenchContext>

@@ -3,14 +3,15 @@ import { useRef, useState } from 'react';
 import type { ChangeWork } from '@/context/cut-draft';
 import { showToast } from '@/context/notices';
 import { useText } from '@/context/text';
+import { without } from '@/lib/domain/cut-list/edits';
 import type { CutInputs } from '@/lib/domain/records/shop';
 
-import type { Bench } from './bench';
+import type { Bench, Edit } from './bench';
 
 const MOST_STEPS = 20;
 
 /** Edits to a list's inputs, undone one at a time. */
-export function useHistory(change: ChangeWork): Pick<Bench, 'edit' | 'undo'> {
+export function useHistory(change: ChangeWork): Pick<Bench, 'edit' | 'remove' | 'undo'> {
   const t = useText();
   const steps = useRef<CutInputs[]>([]);
   const [canUndo, setCanUndo] = useState(false);
@@ -23,18 +24,26 @@ export function useHistory(change: ChangeWork): Pick<Bench, 'edit' | 'undo'> {
     await change(() => ({ inputs: before }));
   }
 
+  async function record(edit: Edit): Promise<CutInputs | undefined> {
+    let before: CutInputs | undefined;
+    await change(({ inputs }) => {
+      before = inputs;
+      return { inputs: edit(inputs) };
+    });
+    if (before) steps.current = [...steps.current.slice(1 - MOST_STEPS), before];
+    setCanUndo(true);
+    return before;
+  }
+
   return {
     undo: canUndo ? () => goBackTo(steps.current[steps.current.length - 1]) : null,
-    async edit(edit, confirmation) {
-      let before: CutInputs | undefined;
-      await change(({ inputs }) => {
-        before = inputs;
-        return { inputs: edit(inputs) };
-      });
-      steps.current = [...steps.current.slice(1 - MOST_STEPS), ...(before ? [before] : [])];
-      setCanUndo(true);
-      if (confirmation)
-        showToast({ message: confirmation, action: { label: t('common.undo'), onPress: () => goBackTo(before) } });
+    async edit(edit, message) {
+      await record(edit);
+      if (message) showToast({ message });
+    },
+    async remove(kind, id, message) {
+      const before = await record((old) => without(old, kind, id));
+      showToast({ message, action: { label: t('common.undo'), onPress: () => goBackTo(before) } });
     },
   };
 }

@@ -17,6 +17,9 @@ export type CutWords = {
   outline(outline: Outline): string;
   money(amount: number): string;
   material(material: Offcut['material']): string;
+  /** A size with how many there are of it. */
+  counted(outline: Outline, qty: number): string;
+  bought(row: ShoppingRow): string;
   boughtMaterial(row: ShoppingRow): string;
   stock(row: CutStock): string;
   saw(inputs: CutInputs): string;
@@ -42,6 +45,8 @@ export function cutWords(t: Translate, format: Formats, { type, units, currency 
     type === 'sheet' && width ? pair(length, width) : size(length);
   const money: CutWords['money'] = (amount) => format.money(amount, currency);
 
+  const counted: CutWords['counted'] = (sizes, qty) => outline(sizes) + (qty > 1 ? ` (${qty}×)` : '');
+
   const material: CutWords['material'] = ({ name, thickness, width }) => {
     const single = thickness ?? width;
     return joined(name, thickness && width ? pair(thickness, width) : single && size(single));
@@ -60,6 +65,8 @@ export function cutWords(t: Translate, format: Formats, { type, units, currency 
     outline,
     money,
     material,
+    counted,
+    bought: (row) => joined(t(`cuts.${type}.count`, { count: row.qty }), outline(row)),
     boughtMaterial: (row) => material({ ...row, name: row.material, width: type === 'sheet' ? null : row.width }),
     stock: ({ qty, price }) =>
       joined(
@@ -76,12 +83,13 @@ export function cutWords(t: Translate, format: Formats, { type, units, currency 
       count === 1 ? t(`cuts.${type}.one`, { first }) : t(`cuts.${type}.range`, { first, last: first + count - 1 }),
     layoutDetail: (view) =>
       joined(material(view.material), outline(view.stock), !!view.stock.offcutId && t('cuts.plan.fromRack')),
-    legend: ({ part, qty, rotated }) =>
-      joined(`${qty} × ${part.label ? `${part.label}, ` : ''}${outline(part)}`, rotated && t('cuts.plan.rotated')),
+    legend: ({ part, qty, rotated }) => joined(part.label, counted(part, qty), rotated && t('cuts.plan.rotated')),
     leftovers(leftovers) {
       const named = leftovers.filter(({ worthKeeping }) => worthKeeping || type === 'dimensional');
-      if (named.length > 0) return t('cuts.plan.offcut', { count: named.length, sizes: named.map(outline).join('; ') });
-      return type === 'sheet' ? '' : t('cuts.plan.offcut', { count: 1, sizes: size('0') });
+      if (named.length === 0) return type === 'sheet' ? '' : t('cuts.plan.offcut', { count: 1, sizes: size('0') });
+      const alike = (a: Outline, b: Outline): boolean => a.length === b.length && a.width === b.width;
+      const sizes = new Set(named.map((one) => counted(one, named.filter((other) => alike(one, other)).length)));
+      return t('cuts.plan.offcut', { count: named.length, sizes: [...sizes].join('; ') });
     },
     cut(cut, view) {
       const freed = cut.frees.map((at) => view.parts[view.layout.placements[at].part]);

@@ -79,7 +79,7 @@ export function TextField({
   function changeFocus(now: boolean): void {
     latest.current.untouched = true;
     // The web's own selectTextOnFocus comes a tick late, and swallows a quick first key.
-    if (now && selectTextOnFocus && IN_BROWSER) (native.current as unknown as HTMLInputElement).select();
+    if (now && selectTextOnFocus && IN_BROWSER) (native.current as unknown as HTMLInputElement | null)?.select();
     setFocused(now);
     onFocusChange?.(now);
     if (sizeKeys) scope?.offerSizeKeys(now ? handle : null);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDraftForm } from '@/context/form';
-import { putMaterial, without } from '@/lib/domain/cut-list/edits';
+import { putMaterial } from '@/lib/domain/cut-list/edits';
 import type { CutMaterial } from '@/lib/domain/records/shop';
 import { newId } from '@/lib/platform/ids';
 
@@ -17,6 +17,7 @@ export function MaterialSheet({ material, onClose }: { material?: CutMaterial; o
     work: { type, units, inputs },
     words: { t },
     edit,
+    remove,
   } = useBench();
   const values = { ...materialValues(material), hasGrain: material?.hasGrain ?? true };
   const form = useDraftForm(`cut-material:${key}:${material?.id ?? 'new'}`, values);
@@ -26,8 +27,8 @@ export function MaterialSheet({ material, onClose }: { material?: CutMaterial; o
       (old) => putMaterial(old, { id: material?.id ?? newId(), ...materialFrom(typed), hasGrain: typed.hasGrain }),
       material ? undefined : t('cuts.material.added'),
     );
-  async function remove(id: string): Promise<void> {
-    await edit((old) => without(old, 'materials', id), t('cuts.material.removed'));
+  async function onDelete(id: string): Promise<void> {
+    await remove('materials', id, t('cuts.material.removed'));
     form.discard();
     onClose();
   }
@@ -38,7 +39,7 @@ export function MaterialSheet({ material, onClose }: { material?: CutMaterial; o
       form={form}
       onSave={save}
       onClose={onClose}
-      onDelete={material && inputs.materials.length > 1 ? () => remove(material.id) : undefined}
+      onDelete={material && inputs.materials.length > 1 ? () => onDelete(material.id) : undefined}
     >
       <MaterialFields form={form} type={type} units={units} />
       {type === 'sheet' && (

@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useDraftForm } from '@/context/form';
-import { showToast } from '@/context/notices';
-import { putPart, without } from '@/lib/domain/cut-list/edits';
+import { putPart } from '@/lib/domain/cut-list/edits';
 import type { CutPart } from '@/lib/domain/records/shop';
 import { newId } from '@/lib/platform/ids';
 
@@ -21,7 +20,7 @@ const BLANK = { length: '', width: '', qty: '', label: '' };
 
 /** Adds parts one after another, or edits `part` in its place. It is no sheet, so the keyboard stays up. */
 export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }): ReactNode {
-  const { key, work, words, edit } = useBench();
+  const { key, work, words, edit, remove, watchForm } = useBench();
   const { t } = words;
   const { type, units, inputs } = work;
   const form = useDraftForm(`cut-part:${key}:${part?.id ?? 'new'}`, {
@@ -32,24 +31,32 @@ export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }):
   const [materialId, grainLocked] = useWatch({ control: form.control, name: ['materialId', 'grainLocked'] });
   const material = inputs.materials.find(({ id }) => id === materialId) ?? inputs.materials[0];
 
-  const { press: save } = useGuardedPress(async () => {
-    const accepted = await form.submit(async ({ length, width, qty, label }) => {
+  async function submit(): Promise<boolean> {
+    const accepted = await form.submit(({ length, width, qty, label }) => {
       const typed = { label: label.trim(), length, width: width || null, qty: Number(qty || 1), grainLocked };
-      await edit((old) => putPart(old, { id: part?.id ?? newId(), materialId: material.id, ...typed }));
-      if (!part) showToast({ message: t('cuts.parts.added', { part: `${typed.qty} × ${words.outline(typed)}` }) });
+      const added = part ? undefined : t('cuts.parts.added', { part: words.counted(typed, typed.qty) });
+      return edit((old) => putPart(old, { id: part?.id ?? newId(), materialId: material.id, ...typed }), added);
     })();
-    if (!accepted) return;
-    if (part) return onDone?.();
-    form.reset({ ...BLANK, materialId: material.id, grainLocked }, { keepFieldsRef: true });
-    form.setFocus('length');
-  });
+    if (accepted && !part) form.reset({ ...BLANK, materialId: material.id, grainLocked }, { keepFieldsRef: true });
+    if (accepted) onDone?.();
+    return accepted;
+  }
+  const { press: save } = useGuardedPress(async () => (await submit()) && !part && form.setFocus('length'));
+
+  // A part that is typed but not yet added must not be missing from the plan.
+  useEffect(() =>
+    watchForm(async (insist) => {
+      if (!insist && !form.getValues(['length', 'width']).some(Boolean)) return 'untouched';
+      return (await submit()) ? 'saved' : 'refused';
+    }),
+  );
 
   function leave(): void {
     form.discard();
     onDone?.();
   }
-  async function remove(id: string): Promise<void> {
-    await edit((old) => without(old, 'parts', id), t('cuts.parts.removed'));
+  async function onDelete(id: string): Promise<void> {
+    await remove('parts', id, t('cuts.parts.removed'));
     leave();
   }
 
@@ -92,7 +99,7 @@ export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }):
             danger
             icon="trash-outline"
             label={t('common.delete')}
-            onPress={() => remove(part.id)}
+            onPress={() => onDelete(part.id)}
           />
           <Button look="plain" label={t('common.cancel')} onPress={leave} />
           <Button label={t('common.save')} onPress={save} style={{ flex: 1 }} />

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDraftForm } from '@/context/form';
-import { showToast } from '@/context/notices';
-import { putStock, without } from '@/lib/domain/cut-list/edits';
+import { putStock } from '@/lib/domain/cut-list/edits';
 import { STOCK_PRESETS, type Outline } from '@/lib/domain/cut-list/work';
 import { fromMinor, toMinor } from '@/lib/domain/numbers/money';
 import type { CutStock } from '@/lib/domain/records/shop';
@@ -27,6 +26,7 @@ export function StockSheet({ materialId, row, onClose }: Props): ReactNode {
     work: { type, units, currency },
     words,
     edit,
+    remove,
   } = useBench();
   const { t } = words;
   const values = {
@@ -44,11 +44,11 @@ export function StockSheet({ materialId, row, onClose }: Props): ReactNode {
       qty: qty ? Number(qty) : null,
       price: price ? toMinor(price, currency) : null,
     };
-    await edit((old) => putStock(old, { id: row?.id ?? newId(), materialId, offcutId: null, ...typed }));
-    if (!row) showToast({ message: t('cuts.stock.added', { size: words.outline(typed) }) });
+    const added = row ? undefined : t('cuts.stock.added', { size: words.outline(typed) });
+    await edit((old) => putStock(old, { id: row?.id ?? newId(), materialId, offcutId: null, ...typed }), added);
   }
-  async function remove(id: string): Promise<void> {
-    await edit((old) => without(old, 'stock', id), t('cuts.stock.removed'));
+  async function onDelete(id: string): Promise<void> {
+    await remove('stock', id, t('cuts.stock.removed'));
     form.discard();
     onClose();
   }
@@ -63,7 +63,7 @@ export function StockSheet({ materialId, row, onClose }: Props): ReactNode {
       form={form}
       onSave={save}
       onClose={onClose}
-      onDelete={row && (() => remove(row.id))}
+      onDelete={row && (() => onDelete(row.id))}
     >
       <OutlineFields form={form} type={type} units={units} emptyQty={t('cuts.stock.any')} />
       <Row wrap>

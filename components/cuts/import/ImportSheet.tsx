@@ -10,10 +10,11 @@ import { newId } from '@/lib/platform/ids';
 
 import { Banner } from '../../Banner';
 import { Button } from '../../Button';
-import { Card } from '../../Card';
+import { Card, Section } from '../../Card';
 import { Chips } from '../../Chips';
 import { Sheet } from '../../Sheet';
 import { Text } from '../../Text';
+import { UnitToggle } from '../../UnitToggle';
 import { useBench } from '../bench';
 import { RowList } from '../RowList';
 import { ColumnChooser } from './ColumnChooser';
@@ -25,9 +26,10 @@ const MOST_ROWS_NAMED = 10;
 
 function ImportPreview({ table, onClose }: { table: PartsTable; onClose(): void }): ReactNode {
   const {
-    work: { type },
+    work: { type, units },
     words,
     edit,
+    change,
   } = useBench();
   const { t } = words;
   const { separators } = useFormats().region;
@@ -79,6 +81,11 @@ function ImportPreview({ table, onClose }: { table: PartsTable; onClose(): void 
             onChange={setUnit}
           />
         </Card>
+      )}
+      {groups.length > 0 && (
+        <Section title={t('cuts.import.showIn')}>
+          <UnitToggle value={units} onChange={(shown) => change(() => ({ units: shown }))} />
+        </Section>
       )}
       {widthless > 0 && <Banner tone="warning" message={t('cuts.import.noWidth', { count: widthless })} />}
       {settledByRegion.length > 0 && (

@@ -81,7 +81,7 @@ export function ShoppingCard({ result, busy, onPrice }: Props): ReactNode {
       {rows.map((row, at) => (
         <Row key={at}>
           <RowBody
-            title={`${row.qty} × ${words.outline(row)}`}
+            title={words.bought(row)}
             detail={words.boughtMaterial(row)}
             value={row.price === null ? undefined : words.money(row.price * row.qty)}
           />

@@ -23,6 +23,7 @@ export function DetailsSheet({
   const {
     key,
     saved,
+    endSearch,
     words: { t },
   } = useBench();
   const { name = '', notes = '', date = today(), projectId = null } = saved ?? {};
@@ -31,7 +32,7 @@ export function DetailsSheet({
     <FormSheet
       title={t(saved ? 'cuts.saved.details' : 'cuts.saved.save')}
       form={form}
-      onSave={(details) => onSave({ ...details, name: details.name.trim() })}
+      onSave={(details) => endSearch().then(() => onSave({ ...details, name: details.name.trim() }))}
       onClose={onClose}
     >
       <FormField form={form} name="name" as={TextField} required autoFocus={!saved} label={t('common.name')} />

@@ -57,7 +57,7 @@ export function MarkCutSheet({ listId, onClose }: { listId: string; onClose(): v
           <RowGroup>
             <SwitchRow
               grouped
-              label={`${offcut.qty} × ${words.outline(offcut)}`}
+              label={words.counted(offcut, offcut.qty)}
               detail={words.material(offcut.material)}
               value={!dropped[id]}
               onChange={(kept) => setDropped({ ...dropped, [id]: !kept })}

@@ -87,7 +87,7 @@ export function planBody(
   const shopping = shoppingOf({ result }).map(
     (row) =>
       html`<tr>
-        <td>${row.qty} × ${words.outline(row)}</td>
+        <td>${words.bought(row)}</td>
         <td>${words.boughtMaterial(row)}</td>
         <td class="figure">${row.price !== null && words.money(row.price * row.qty)}</td>
       </tr>`,
@@ -113,5 +113,5 @@ export function planBody(
         ${leftOut}`
     }
     ${layoutViews(plans, result.inputs).map((view) => layoutSection(view, words))}
-    <p class="muted">${t('cuts.saw.key')}</p>`;
+    <p class="muted">${t(`cuts.${type}.key`)}</p>`;
 }

@@ -80,7 +80,7 @@ export function SawSteps({ view, sheet }: { view: LayoutView; sheet: number }): 
 
   const note = (
     <Text type="small" tone="muted">
-      {[words.leftovers(leftovers), t('cuts.saw.key')].filter(Boolean).join('\n')}
+      {[words.leftovers(leftovers), t(`cuts.${work.type}.key`)].filter(Boolean).join('\n')}
     </Text>
   );
   return (

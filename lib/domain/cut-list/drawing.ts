@@ -1,5 +1,5 @@
 import type { Box, Cut, Leftover } from '../cutting/job';
-import { loadSize, type StoredSize } from '../numbers/size';
+import type { StoredSize } from '../numbers/size';
 import type { LayoutView } from './layouts';
 import * as shape from './shapes';
 import type { Drawing, Label, Paint, Rect } from './shapes';
@@ -17,14 +17,17 @@ export type DrawingOptions = {
   isTicked?(placement: number): boolean;
 };
 
-const MARGIN = { top: 20, side: 2, left: 18, bottom: 2 };
+const MARGIN = { top: 20, side: 2, left: 18, bottom: 10 };
 const BOARD_HEIGHT = 44;
 const BADGE_RADIUS = 9;
 const HATCH_GAP = 7;
 const MOST_LABEL_LETTERS = 24;
 
 // Only positions on the page are floats; every printed size is exact.
-const amount = (size: StoredSize): number => loadSize(size).valueOf();
+function amount(size: StoredSize): number {
+  const [numerator, denominator = '1'] = size.split('/');
+  return Number(numerator) / Number(denominator);
+}
 
 /** One sheet or board. Waste is hatched and offcuts are dashed, so that it needs no colour. */
 export function drawLayout({ layout, stock, parts, material }: LayoutView, options: DrawingOptions): Drawing {
@@ -71,6 +74,8 @@ export function drawLayout({ layout, stock, parts, material }: LayoutView, optio
 
   layout.placements.forEach((placement, at) => {
     const [box, part, ticked] = [place(placement), parts[placement.part], isTicked?.(at)];
+    paths[ticked ? 'ticked' : 'part'].push(shape.rectPath(box));
+    if (Math.max(box.w, box.h) < shape.LABEL_SIZE) return;
     const name = `${part.key} ${Array.from(part.label).slice(0, MOST_LABEL_LETTERS).join('')}`.trim();
     const size = sizeOf(part);
     const wordings = [
@@ -82,12 +87,14 @@ export function drawLayout({ layout, stock, parts, material }: LayoutView, optio
       [part.key],
     ];
     const text = shape.fitLabel(box, wordings, true);
-    paths[ticked ? 'ticked' : 'part'].push(shape.rectPath(box));
+
     labels.push(...text);
-    if (box.w < 34 || box.h < 24 + text.length * 14 || text[0]?.upright) return;
-    if (showsGrain && part.grainLocked) paths.mark.push(shape.grainArrow(box.x + 4, box.y + 7, 18));
-    if (placement.rotated) paths.mark.push(shape.turnArrow(box.x + 5, box.y + 4));
-    if (ticked) paths.mark.push(shape.checkMark(box.x + box.w - 13, box.y + 8));
+    // Marks keep to the bottom edge, since cut numbers stand along the top.
+    if (box.w < 48 || box.h < 16 + text.length * 14 || text[0]?.upright) return;
+    const [middle, bottom] = [box.x + box.w / 2, box.y + box.h];
+    if (showsGrain && part.grainLocked) paths.mark.push(shape.grainArrow(middle - 9, bottom - 6, 18));
+    if (placement.rotated) paths.mark.push(shape.turnArrow(middle - 5, bottom - 10));
+    if (ticked) paths.mark.push(shape.checkMark(box.x + box.w - 13, bottom - 7));
   });
 
   const badges: [number, number][] = [];
@@ -99,10 +106,9 @@ export function drawLayout({ layout, stock, parts, material }: LayoutView, optio
     // Near the start of the cut, clear of the labels in the middle of the parts.
     const inset = Math.min(BADGE_RADIUS + 2, (x2 - x1 + y2 - y1) / 2);
     const [cx, cy] = direction === 'rip' ? [x1 + inset, y1] : [x1, y1 + inset];
-    const crowded = badges.some(([bx, by]) => Math.hypot(bx - cx, by - cy) < 2 * BADGE_RADIUS);
-    const covers = labels.some((label) => shape.isNear(label, cx, cy, BADGE_RADIUS));
-    const clipped = cx < BADGE_RADIUS || cx > width - BADGE_RADIUS || cy + BADGE_RADIUS > whole.y + whole.h;
-    if (crowded || covers || clipped) return;
+    if (cx < BADGE_RADIUS || cx > width - BADGE_RADIUS) return;
+    if (badges.some(([bx, by]) => Math.hypot(bx - cx, by - cy) < 2 * BADGE_RADIUS)) return;
+    if (labels.some((label) => shape.isNear(label, cx, cy, BADGE_RADIUS))) return;
     badges.push([cx, cy]);
     paths.badge.push(shape.circlePath(cx, cy, BADGE_RADIUS));
     labels.push({ text: String(at + 1), x: shape.round(cx), y: shape.round(cy + 4), size: shape.LABEL_SIZE });

@@ -26,10 +26,12 @@ export function startPlanning(inputs: CutInputs, units: UnitSystem, earlier?: Cu
 
   return {
     result() {
-      const plans = runs.map(({ materialId, job, search, floor }) => ({
-        materialId,
-        plan: floor && !beats(search.plan(), floor, job) ? floor : search.plan(),
-      }));
+      const plans = runs.map((run) => {
+        const found = run.search.plan();
+        if (run.floor && beats(found, run.floor, run.job)) run.floor = undefined;
+        if (run.floor && found.provenBest && !run.floor.provenBest) run.floor = { ...run.floor, provenBest: true };
+        return { materialId: run.materialId, plan: run.floor ?? found };
+      });
       if (!latest || plans.some(({ plan }, at) => plan !== latest?.plans[at]?.plan)) latest = { inputs, plans };
       return latest;
     },
