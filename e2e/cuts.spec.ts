@@ -200,6 +200,20 @@ test('a cabinet is typed from the keyboard, planned by material, printed and exp
   await expect(shown(page, 'part').filter({ hasText: '=SUM(A1) · Plywood' })).toContainText('28 1/2" × 3"');
 });
 
+test('the search beats first-fit, and what to buy goes to pricing', async ({ page }) => {
+  await open(page, '/tools/lumber-cuts');
+  await addPart(page, { Length: '40', Quantity: '2' });
+  await addPart(page, { Length: '27 7/8', Quantity: '4' });
+  await priceStock(page, '8.25');
+  await planCuts(page);
+  await expect(shown(page, 'result')).toContainText(/2 boards.*No plan can cost less/);
+  await tap(page, 'Price the job');
+  await fill(page, { Name: 'Frames' });
+  await tap(page, 'Save');
+  await expect(page).toHaveURL(/pricing\?cutList=/);
+  await expect(front(page)).toContainText('$16.50');
+});
+
 test('pasted rows ask for columns and a unit, and a bad row is named', async ({ page }) => {
   await open(page, '/tools/sheet-cuts');
   await tap(page, 'Import');
@@ -242,4 +256,15 @@ test('2,000 parts are listed and planned a screenful at a time, and 5,001 are re
   await planCuts(page);
   await expect(shown(page, 'result')).toContainText('2000Parts');
   expect(await shown(page, 'layout').count()).toBeLessThan(20);
+
+  const sheets = async () => parseInt(await shown(page, 'result-figure').innerText(), 10);
+  const before = await sheets();
+  await tap(page, 'Search longer');
+  await expect(front(page).getByRole('progressbar')).toBeVisible();
+  await tap(page, 'Stop');
+  await expect(button(page, 'Save list')).toBeVisible();
+  const after = await sheets();
+  expect(after).toBeLessThanOrEqual(before);
+  await restart(page);
+  expect(await sheets()).toBe(after);
 });

@@ -15,26 +15,45 @@ type Props<T extends FieldValues> = Pick<CutWork, 'type' | 'units'> & {
   /** What an empty quantity means. */
   emptyQty: string;
   autoFocus?: boolean;
+  /** One more field, which follows the quantity. */
+  children?: ReactNode;
 };
 
 /** The `length`, `width` and `qty` of a part, a stock size or an offcut. */
-export function OutlineFields<T extends FieldValues>({ form, type, units, emptyQty, autoFocus }: Props<T>): ReactNode {
+export function OutlineFields<T extends FieldValues>({
+  form,
+  type,
+  units,
+  emptyQty,
+  autoFocus,
+  children,
+}: Props<T>): ReactNode {
   const t = useText();
   const size = { form, units, as: SizeField, required: true };
+  const qty = (
+    <FormField
+      form={form}
+      name={'qty' as Path<T>}
+      as={NumberField}
+      label={t('common.quantity')}
+      placeholder={emptyQty}
+      allow="positive"
+      places={0}
+      most={String(MAX_PARTS)}
+    />
+  );
   return (
-    <Split least={96}>
-      <FormField {...size} name={'length' as Path<T>} label={t('common.length')} autoFocus={autoFocus} />
-      {type === 'sheet' && <FormField {...size} name={'width' as Path<T>} label={t('common.width')} />}
-      <FormField
-        form={form}
-        name={'qty' as Path<T>}
-        as={NumberField}
-        label={t('common.quantity')}
-        placeholder={emptyQty}
-        allow="positive"
-        places={0}
-        most={String(MAX_PARTS)}
-      />
-    </Split>
+    <>
+      <Split>
+        <FormField {...size} name={'length' as Path<T>} label={t('common.length')} autoFocus={autoFocus} />
+        {type === 'sheet' ? <FormField {...size} name={'width' as Path<T>} label={t('common.width')} /> : qty}
+      </Split>
+      {(type === 'sheet' || children) && (
+        <Split>
+          {type === 'sheet' && qty}
+          {children}
+        </Split>
+      )}
+    </>
   );
 }

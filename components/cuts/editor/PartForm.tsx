@@ -11,7 +11,7 @@ import { Card } from '../../Card';
 import { Chip, Chips } from '../../Chips';
 import { FormField } from '../../fields/FormField';
 import { TextField } from '../../fields/TextField';
-import { Column, Row } from '../../Layout';
+import { Row } from '../../Layout';
 import { useGuardedPress } from '../../Touch';
 import { useBench } from '../bench';
 import { OutlineFields } from './OutlineFields';
@@ -71,18 +71,17 @@ export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }):
           onChange={(id) => form.setValue('materialId', id)}
         />
       )}
-      <OutlineFields form={form} type={type} units={units} emptyQty="1" autoFocus={!!part} />
-      <Row align="flex-end" wrap>
-        <Column grow style={{ minWidth: 120 }}>
-          <FormField
-            form={form}
-            name="label"
-            as={TextField}
-            label={t('cuts.parts.label')}
-            placeholder={t('cuts.parts.optional')}
-            onSubmitEditing={save}
-          />
-        </Column>
+      <OutlineFields form={form} type={type} units={units} emptyQty="1" autoFocus={!!part}>
+        <FormField
+          form={form}
+          name="label"
+          as={TextField}
+          label={t('cuts.parts.label')}
+          placeholder={t('cuts.parts.optional')}
+          onSubmitEditing={save}
+        />
+      </OutlineFields>
+      <Row wrap>
         {type === 'sheet' && material.hasGrain && (
           <Chip
             label={t('cuts.parts.grainLock')}
@@ -91,22 +90,22 @@ export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }):
             onPress={() => form.setValue('grainLocked', !grainLocked)}
           />
         )}
+        {part ? (
+          <Row style={{ flexGrow: 1, flexBasis: 240 }}>
+            <IconButton
+              look="tinted"
+              danger
+              icon="trash-outline"
+              label={t('common.delete')}
+              onPress={() => onDelete(part.id)}
+            />
+            <IconButton look="tinted" icon="close" label={t('common.cancel')} onPress={leave} />
+            <Button label={t('common.save')} onPress={save} style={{ flex: 1 }} />
+          </Row>
+        ) : (
+          <Button look="tinted" icon="add" label={t('cuts.parts.add')} onPress={save} style={{ flexGrow: 1 }} />
+        )}
       </Row>
-      {part ? (
-        <Row>
-          <IconButton
-            look="tinted"
-            danger
-            icon="trash-outline"
-            label={t('common.delete')}
-            onPress={() => onDelete(part.id)}
-          />
-          <Button look="plain" label={t('common.cancel')} onPress={leave} />
-          <Button label={t('common.save')} onPress={save} style={{ flex: 1 }} />
-        </Row>
-      ) : (
-        <Button look="tinted" icon="add" label={t('cuts.parts.add')} onPress={save} />
-      )}
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { FormField } from '../../fields/FormField';
 import { MoneyField } from '../../fields/NumberField';
 import { FormSheet } from '../../FormSheet';
 import { Row } from '../../Layout';
+import { Text } from '../../Text';
 import { useBench } from '../bench';
 import { OutlineFields } from './OutlineFields';
 
@@ -65,21 +66,24 @@ export function StockSheet({ materialId, row, onClose }: Props): ReactNode {
       onClose={onClose}
       onDelete={row && (() => onDelete(row.id))}
     >
-      <OutlineFields form={form} type={type} units={units} emptyQty={t('cuts.stock.any')} />
       <Row wrap>
         {STOCK_PRESETS[type][units].map((preset) => (
           <Chip key={words.outline(preset)} label={words.outline(preset)} onPress={() => fillIn(preset)} />
         ))}
       </Row>
-      <FormField
-        form={form}
-        name="price"
-        as={MoneyField}
-        currency={currency}
-        most={MOST_PRICE}
-        label={t('cuts.stock.price')}
-        hint={t('cuts.stock.priceHint')}
-      />
+      <OutlineFields form={form} type={type} units={units} emptyQty={t('cuts.stock.any')}>
+        <FormField
+          form={form}
+          name="price"
+          as={MoneyField}
+          currency={currency}
+          most={MOST_PRICE}
+          label={t('cuts.stock.price')}
+        />
+      </OutlineFields>
+      <Text type="caption" tone="muted">
+        {t('cuts.stock.priceHint')}
+      </Text>
     </FormSheet>
   );
 }

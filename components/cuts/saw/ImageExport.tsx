@@ -32,7 +32,7 @@ export function ImageExport({ view, name, words, onDone }: Props): ReactNode {
     const drawn = drawLayout(view, {
       width: WIDTH - 2 * MARGIN,
       spell: words.bare,
-      ...sawOrder(view.layout, view.job),
+      leftovers: sawOrder(view.layout, view.job).leftovers,
     });
     return { ...drawn, labels: drawn.labels.map((label) => ({ ...label, text: withPrimes(label.text) })) };
   }, [view, words]);

@@ -10,6 +10,7 @@ export type Rect = { x: number; y: number; w: number; h: number };
 
 export const LABEL_SIZE = 12;
 const LINE = 14;
+const CAPITAL = 8;
 // A generous mean, since no font can be measured here.
 const LETTER_WIDTH = 6.9;
 
@@ -44,7 +45,12 @@ export function hatchPath({ x, y, w, h }: Rect, gap: number): string {
 /** The first wording that fits the box, lying or upright. Each wording is a list of lines. */
 export function fitLabel(box: Rect, wordings: string[][], boldFirst: boolean): Label[] {
   for (const lines of wordings) {
-    const [long, tall] = [Math.max(...lines.map((line) => line.length)) * LETTER_WIDTH + 3, lines.length * LINE - 2];
+    const letters = Math.max(...lines.map((line) => line.length));
+    // A key is all capitals, so it fits a thinner strip than words do.
+    const [long, tall] = [
+      letters * LETTER_WIDTH + 3,
+      letters <= 2 && lines.length === 1 ? CAPITAL : lines.length * LINE - 2,
+    ];
     const upright = long > box.w || tall > box.h;
     if (upright && (long > box.h || tall > box.w)) continue;
     return lines.map((text, at) => {
