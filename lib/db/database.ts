@@ -29,6 +29,8 @@ const WRITES = /^\s*(?:insert(?: or \w+)? into|update|delete from) "(\w+)"/gi;
 export async function openDatabase(driver: SqlDriver, host: Omit<Device, 'id'>): Promise<Database> {
   await migrate(driver);
   await driver.exec('PRAGMA foreign_keys = ON');
+  // The usual 2 MB cannot hold the indexes of a large shop, and each list would read them from storage again.
+  await driver.exec('PRAGMA cache_size = -16000');
 
   const connect = (pattern: RegExp, tables?: Set<string>): SqliteRemoteDatabase =>
     drizzle(async (sql, values, method) => {

@@ -71,7 +71,7 @@ function Loaded({ document }: { document: DocumentView }): ReactNode {
       <Section title={t('billing.line.title')}>
         <RowGroup>
           {document.lines.map((line) => (
-            <LineRow key={line.id} line={line} of={document} />
+            <LineRow key={line.id} line={line} currency={document.currency} taxed={document.taxes.length > 0} />
           ))}
         </RowGroup>
       </Section>

@@ -1,17 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { showToast } from '@/context/notices';
 import { useText } from '@/context/text';
 import { insertedLine, movedLine } from '@/lib/domain/billing/lines';
-import { contentFrom } from '@/lib/domain/billing/form';
+import { hasValue } from '@/lib/domain/numbers/entry';
 import type { LineItem } from '@/lib/domain/records/billing';
 import { newId } from '@/lib/platform/ids';
 
-import { Button, IconButton } from '../../Button';
+import { Button } from '../../Button';
 import { RowGroup, Section } from '../../Card';
-import { LineRow } from '../LineRow';
 import { ChangeOrderOffer } from './ChangeOrderOffer';
+import { EditableLine, type LineCommand } from './EditableLine';
 import { LineSheet } from './LineSheet';
 import type { EditorPart } from './use-content';
 
@@ -19,11 +19,11 @@ type Props = EditorPart & { draftKey: string; invoiceId?: string };
 
 export function LinesSection({ form, draftKey, invoiceId }: Props): ReactNode {
   const t = useText();
-  const [lines, kind] = useWatch({
+  const [lines, kind, currency, ...rates] = useWatch({
     control: form.control,
     name: ['lines', 'kind', 'currency', 'firstTaxRate', 'secondTaxRate'],
   });
-  const content = contentFrom(form.getValues());
+  const taxed = rates.some(hasValue);
   const [open, setOpen] = useState<LineItem | 'new' | null>(null);
   const [ordering, setOrdering] = useState(false);
   const change = (edit: (current: LineItem[]) => LineItem[]): void =>
@@ -43,36 +43,17 @@ export function LinesSection({ form, draftKey, invoiceId }: Props): ReactNode {
     showToast({ message: t('billing.line.removed'), action: { label: t('common.undo'), onPress: undo } });
   }
 
-  function actionsFor(line: LineItem, at: number): ReactNode {
-    const name = line.description;
-    const moveTo = (to: number) => (): void => change((current) => movedLine(current, at, to));
-    const duplicate = (): void => change((current) => insertedLine(current, at + 1, { ...line, id: newId() }));
-    if (!ordering)
-      return (
-        <IconButton
-          icon="copy-outline"
-          tone="muted"
-          label={t('billing.line.duplicate', { name })}
-          onPress={duplicate}
-        />
-      );
-    return (
-      <>
-        <IconButton
-          icon="arrow-up"
-          label={t('billing.line.up', { name })}
-          disabled={at === 0}
-          onPress={moveTo(at - 1)}
-        />
-        <IconButton
-          icon="arrow-down"
-          label={t('billing.line.down', { name })}
-          disabled={at === lines.length - 1}
-          onPress={moveTo(at + 1)}
-        />
-      </>
-    );
-  }
+  const { getValues, setValue } = form;
+  const obey = useCallback(
+    (command: LineCommand, line: LineItem): void => {
+      if (command === 'open') return setOpen(line);
+      const current = getValues('lines');
+      const at = current.findIndex(({ id }) => id === line.id);
+      if (command === 'duplicate') setValue('lines', insertedLine(current, at + 1, { ...line, id: newId() }));
+      else setValue('lines', movedLine(current, at, command === 'up' ? at - 1 : at + 1));
+    },
+    [getValues, setValue],
+  );
 
   const orderSwitch = (lines.length > 1 || ordering) && (
     <Button
@@ -87,12 +68,15 @@ export function LinesSection({ form, draftKey, invoiceId }: Props): ReactNode {
       {lines.length > 0 && (
         <RowGroup>
           {lines.map((line, at) => (
-            <LineRow
+            <EditableLine
               key={line.id}
               line={line}
-              of={content}
-              onPress={() => setOpen(line)}
-              actions={actionsFor(line, at)}
+              currency={currency}
+              taxed={taxed}
+              ordering={ordering}
+              first={at === 0}
+              last={at === lines.length - 1}
+              onCommand={obey}
             />
           ))}
         </RowGroup>
@@ -103,7 +87,7 @@ export function LinesSection({ form, draftKey, invoiceId }: Props): ReactNode {
         <LineSheet
           draftKey={draftKey}
           line={open === 'new' ? null : open}
-          currency={content.currency}
+          currency={currency}
           onSave={keep}
           onDelete={open === 'new' ? undefined : () => remove(open)}
           onClose={() => setOpen(null)}
