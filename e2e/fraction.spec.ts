@@ -127,7 +127,7 @@ test('a hardware keyboard types sums, except while a sheet has the keys', async 
   await expect(toast(page)).toContainText('length above zero');
 });
 
-test('the size shown goes to a cut list and a project, each with a link', async ({ page }) => {
+test('the size shown goes to a cut list, a project and the journal, each with a link', async ({ page }) => {
   const sendAndFollow = async (message) => {
     await tap(page, 'Send');
     await expect(toast(page)).toContainText(message);
@@ -163,6 +163,14 @@ test('the size shown goes to a cut list and a project, each with a link', async 
   await tap(page, 'Desk');
   await sendAndFollow('20" sent to Desk');
   await expect(front(page)).toContainText('Apron: 20"');
+
+  await tap(page, 'Back');
+  await tap(page, 'Send to');
+  await choose(page, 'Journal');
+  await fill(page, { Label: 'Drawer' });
+  await sendAndFollow('20" sent to Journal');
+  await expect(page).toHaveURL(/\/entries\/[\da-f-]+$/);
+  await expect(front(page).getByText('Drawer').or(front(page).locator('input[value=Drawer]'))).toBeVisible();
 });
 
 for (const [width, height] of [

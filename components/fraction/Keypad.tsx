@@ -54,10 +54,9 @@ const FACES: Record<Look, ComponentProps<typeof PanelText>> = {
   equals: { type: 'figure', tone: 'onAccent', allowFontScaling: false },
 };
 
-function KeyButton({ name }: { name: Name }): ReactNode {
+function KeyButton({ name, decimal }: { name: Name; decimal: string }): ReactNode {
   const t = useText();
   const { colours, accent, hues } = useTheme();
-  const { decimal } = useFormats().region.separators;
   const character = name === 'point' ? decimal : String(name);
   const { key, face, look } =
     typeof name === 'number' || name === 'point'
@@ -90,6 +89,7 @@ function KeyButton({ name }: { name: Name }): ReactNode {
 }
 
 export const Keypad = memo(function Keypad({ gap }: { gap: number }): ReactNode {
+  const { decimal } = useFormats().region.separators;
   const minHeight = ROWS.length * (TARGET + 1 + gap);
   return (
     <View testID="keypad" style={[styles.pad, { minHeight, margin: -gap / 2 }]}>
@@ -97,7 +97,7 @@ export const Keypad = memo(function Keypad({ gap }: { gap: number }): ReactNode 
         <View key={row[0]} style={styles.row}>
           {row.map((name) => (
             <View key={name} style={{ width: name === 'equals' ? '40%' : '20%', padding: gap / 2 }}>
-              <KeyButton name={name} />
+              <KeyButton name={name} decimal={decimal} />
             </View>
           ))}
         </View>
