@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useDraftForm } from '@/context/form';
+import { reportError } from '@/context/notices';
 import { putPart } from '@/lib/domain/cut-list/edits';
 import type { CutPart } from '@/lib/domain/records/shop';
 import { newId } from '@/lib/platform/ids';
@@ -12,7 +13,6 @@ import { Chip, Chips } from '../../Chips';
 import { FormField } from '../../fields/FormField';
 import { TextField } from '../../fields/TextField';
 import { Row } from '../../Layout';
-import { useGuardedPress } from '../../Touch';
 import { useBench } from '../bench';
 import { OutlineFields } from './OutlineFields';
 
@@ -41,13 +41,18 @@ export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }):
     if (accepted) onDone?.();
     return accepted;
   }
-  const { press: save } = useGuardedPress(async () => (await submit()) && !part && form.setFocus('length'));
+  // Enter, the button and "Plan cuts" may overlap, and must add the part only once.
+  const saving = useRef<Promise<boolean> | null>(null);
+  const submitOnce = (): Promise<boolean> => (saving.current ??= submit().finally(() => (saving.current = null)));
+  async function save(): Promise<void> {
+    if ((await submitOnce()) && !part) form.setFocus('length');
+  }
 
   // A part that is typed but not yet added must not be missing from the plan.
   useEffect(() =>
     watchForm(async (insist) => {
       if (!insist && !form.getValues(['length', 'width']).some(Boolean)) return 'untouched';
-      return (await submit()) ? 'saved' : 'refused';
+      return (await submitOnce()) ? 'saved' : 'refused';
     }),
   );
 
@@ -78,7 +83,7 @@ export function PartForm({ part, onDone }: { part?: CutPart; onDone?(): void }):
           as={TextField}
           label={t('cuts.parts.label')}
           placeholder={t('cuts.parts.optional')}
-          onSubmitEditing={save}
+          onSubmitEditing={() => save().catch(reportError)}
         />
       </OutlineFields>
       <Row wrap>
