@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { createDocument, editDocument } from '@/lib/actions/billing/documents';
 import { replaceInvoice } from '@/lib/actions/billing/invoices';
 import type { Reader } from '@/lib/db/database';
+import { listDocuments } from '@/lib/db/documents-list';
 import { paidOn } from '@/lib/db/payments';
 import { findRecord } from '@/lib/db/querying';
 import { documents, projects } from '@/lib/db/schema';
@@ -16,9 +17,11 @@ import {
   type DocumentKind,
 } from '@/lib/domain/billing/content';
 import type { DocumentForm } from '@/lib/domain/billing/form';
+import { flatLine } from '@/lib/domain/billing/lines';
 import { today } from '@/lib/domain/calendar';
 import type { Minor } from '@/lib/domain/numbers/money';
-import type { BillingDocument } from '@/lib/domain/records/billing';
+import type { BillingDocument, LineItem } from '@/lib/domain/records/billing';
+import type { Project } from '@/lib/domain/records/projects';
 import { newId } from '@/lib/platform/ids';
 
 import { database } from './database';
@@ -51,15 +54,29 @@ export type EditorStart = {
   /** The total may not fall below this. */ paid: Minor;
 };
 
-async function readStart(q: Reader, { kind, client, project, from, mode }: EditorTask): Promise<EditorStart | null> {
+/** A price that was typed on the project starts its first document. The line's id is fixed, as a reopened form needs. */
+async function linesFromProject(q: Reader, { id, name, quotedTotal, currency }: Project): Promise<LineItem[]> {
+  if (quotedTotal <= 0 || (await listDocuments(q, { projectId: id, today: today() }, 1)).length > 0) return [];
+  return [flatLine({ id, description: name, taxable: true }, quotedTotal, currency)];
+}
+
+async function readStart(
+  q: Reader,
+  { kind, client, project, from, mode, handover }: EditorTask,
+): Promise<EditorStart | null> {
   const source = from ? await findRecord(q, documents, from) : null;
   if (!source) {
     // An unfinished copy outlives its original, with whatever was typed into it.
     if (mode === 'edit') return null;
     const blank = blankContent(kind, currentSettings(), today());
     const linked = project ? await findRecord(q, projects, project) : null;
+    const lines = linked && !handover ? await linesFromProject(q, linked) : [];
     const links = { clientId: client ?? linked?.clientId ?? '', projectId: linked?.id ?? null };
-    return { content: { ...blank, ...links, currency: linked?.currency ?? blank.currency }, source: null, paid: 0 };
+    return {
+      content: { ...blank, ...links, lines, currency: linked?.currency ?? blank.currency },
+      source: null,
+      paid: 0,
+    };
   }
   const content = contentOf(source);
   if (mode === 'edit') return { content, source, paid: Math.min(await paidOn(q, source.id), source.total) };

@@ -1,15 +1,15 @@
 import { checkScreen, expect, fill, front, open, tap, test, toast, toggle } from './support/app';
-import { addLine, chooseAction, confirm, headline, issueInvoice, saveDocument, title, total } from './support/billing';
+import { chooseAction, confirm, headline, issueInvoice, saveDocument, title, total } from './support/billing';
 import { addChangeOrder, addClient, addProject, changeOrder, openProject } from './support/projects';
 
 test('change orders are billed once, and details reach an issued invoice only on purpose', async ({ page }) => {
   await open(page);
   await addClient(page, 'Harbor Café');
-  await addProject(page, 'Bar', { client: 'Harbor Café' });
+  await addProject(page, 'Bar', { client: 'Harbor Café', quoted: '2000' });
   await addChangeOrder(page, 'Foot rail', '300');
   await addChangeOrder(page, 'Glass rack', '120');
   await tap(page, 'New quote');
-  await addLine(page, { description: 'Oak bar', price: '2000' });
+  await expect(total(page)).toContainText('$2,000.00');
   await fill(page, { Discount: '10' });
   await saveDocument(page);
 

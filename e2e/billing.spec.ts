@@ -22,6 +22,7 @@ import {
   confirm,
   headline,
   issueInvoice,
+  issueNewInvoice,
   recordDeposit,
   recordPayment,
   saveDocument,
@@ -194,11 +195,7 @@ for (const [timezoneId, moment] of [
     test.use({ timezoneId });
     test('dates stay as they are, however often they are saved', async ({ page }) => {
       await page.clock.install({ time: new Date(moment) });
-      await open(page, '/documents/new?kind=invoice');
-      await addClientInline(page, 'Harbor Café');
-      await addLine(page, { description: 'Shelf', price: '90' });
-      await saveDocument(page);
-      await issueInvoice(page);
+      await issueNewInvoice(page, 'Harbor Café', { description: 'Shelf', price: '90' });
       for (const note of ['One', 'Two', 'Three']) {
         await chooseAction(page, 'Edit');
         await confirm(page);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, fill, front, tap, toggle } from './app';
+import { button, expect, fill, front, open, tap, toggle } from './app';
 
 type Line = { description: string; price: string; qty?: string; unit?: string; taxable?: boolean };
 
@@ -66,4 +66,13 @@ export const recordDeposit = (page: Page, amount?: string) => pay(page, 'Record 
 export async function chooseAction(page: Page, name: string) {
   await tap(page, 'More actions');
   await tap(page, new RegExp(`^${name}`));
+}
+
+/** Bills one line to a new client, and ends on the issued invoice. */
+export async function issueNewInvoice(page: Page, client: string, line: Line) {
+  await open(page, '/documents/new?kind=invoice');
+  await addClientInline(page, client);
+  await addLine(page, line);
+  await saveDocument(page);
+  await issueInvoice(page);
 }

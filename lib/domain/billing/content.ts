@@ -1,9 +1,10 @@
 import { daysAfter, daysBetween, type CalendarDate } from '../calendar';
 import { fromMinor, MAX_AMOUNT, toMinor, type Minor } from '../numbers/money';
-import type { BillingDocument, LineItem, Party, Seller } from '../records/billing';
+import type { BillingDocument, Party, Seller } from '../records/billing';
 import type { ChangeOrder } from '../records/projects';
 import type { BusinessProfile, Settings } from '../records/settings';
 import { Refusal } from '../refusal';
+import { flatLine } from './lines';
 import { totalsOf, type Priced, type Totals } from './totals';
 
 export type DocumentKind = BillingDocument['kind'];
@@ -65,14 +66,7 @@ export function sellerOf(profile: Seller): Seller {
 export function withChangeOrders<T extends Priced>(priced: T, orders: ChangeOrder[]): T {
   if (orders.length === 0) return priced;
   const { currency } = priced;
-  const added = orders.map(({ id, description, priceDelta, taxable }): LineItem => ({
-    id,
-    description,
-    qty: '1',
-    unit: '',
-    unitPrice: fromMinor(priceDelta, currency),
-    taxable,
-  }));
+  const added = orders.map((order) => flatLine(order, order.priceDelta, currency));
   const agreed = totalsOf(priced).discount;
   return {
     ...priced,

@@ -1,5 +1,13 @@
+import { fromMinor, type Minor } from '../numbers/money';
 import type { LineItem } from '../records/billing';
 import { fold, matchesSearch } from '../text';
+
+/** A line for one agreed sum. */
+export const flatLine = (
+  { id, description, taxable }: Pick<LineItem, 'id' | 'description' | 'taxable'>,
+  amount: Minor,
+  currency: string,
+): LineItem => ({ id, description, qty: '1', unit: '', unitPrice: fromMinor(amount, currency), taxable });
 
 export function movedLine(lines: LineItem[], from: number, to: number): LineItem[] {
   const others = lines.filter((_, index) => index !== from);
