@@ -37,25 +37,25 @@ export function stockText(qty: Decimal, unit: string): string {
   return `${currentFormats().number(qty)} ${word}`;
 }
 
-/** The stock is saved and badged whether or not this works, so nothing waits for it. */
-function announce({ id, item, crossed }: StockChange): void {
+async function announce({ id, item, crossed }: StockChange): Promise<void> {
   const { name, qty, minQty, unit } = item;
-  if (minQty === null) return;
-  const topic = translate('inventory.low');
+  if (!crossed || minQty === null) return;
   const title = translate('inventory.alert.title', { name });
   const body = translate('inventory.alert.body', { left: stockText(qty, unit), minimum: stockText(minQty, unit) });
-  askToNotify(topic)
-    .then(() => (crossed ? notify({ id, topic, title, body }) : undefined))
+  await notify({ id, topic: translate('inventory.low'), title, body });
+}
+
+/** Setting a minimum is the moment to ask for permission. The save stands whatever the answer, so it does not wait. */
+export async function saveItem(item: ItemDetails, id?: string): Promise<void> {
+  const change = await database().write((tx) => writeItem(tx, item, id));
+  if (item.minQty === null) return;
+  askToNotify(translate('inventory.low'))
+    .then(() => announce(change))
     .catch(console.warn);
 }
 
-/** Setting a minimum is the moment to ask for permission to notify. */
-export const saveItem = async (item: ItemDetails, id?: string): Promise<void> =>
-  announce(await database().write((tx) => writeItem(tx, item, id)));
-
 export async function stepItemStock(id: string, step: 1 | -1): Promise<void> {
-  const change = await database().write((tx) => stepItem(tx, id, step));
-  if (change.crossed) announce(change);
+  announce(await database().write((tx) => stepItem(tx, id, step))).catch(console.warn);
 }
 
 export const deleteItem = (id: string): Promise<void> => database().write((tx) => tx.remove(inventoryItems, id));

@@ -9,6 +9,7 @@ import { GradientPanel } from '../ResultCard';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { LegalRows } from '../welcome/LegalRows';
+import { WoodCredits } from '../wood/WoodCredits';
 
 const CREDITS = [
   { id: 'font', icon: 'text-outline', hue: 'violet' },
@@ -39,6 +40,7 @@ export function AboutScreen(): ReactNode {
             />
           ))}
         </RowGroup>
+        <WoodCredits />
       </Section>
     </Screen>
   );
