@@ -34,13 +34,13 @@ test('board feet are costed live, in either units, and from finished sizes', { t
   await expect(field(page, 'Length')).toHaveValue('2438.4');
   await expect(headline(page)).toHaveText('$44.00');
   await choose(page, 'Imperial');
-  await expect(field(page, 'Price per bf')).toHaveValue('5.00');
+  await expect(field(page, 'Price per bf')).toHaveValue('5');
 
   await fill(page, { Species: 'Walnut' });
   await tap(page, 'Add a board');
   await toggle(page, 'Finished sizes');
   await fill(page, { Thickness: '3/4', Width: '2 1/2', Length: '96' });
-  await expect(shown(page, 'board-row-total')).toContainText(/1\.85\sbf.*Rough: 4\/4 × 2 3\/4" × 97"/);
+  await expect(shown(page, 'board-row-total')).toContainText(/Rough: 4\/4 × 2 3\/4" × 97"\s*1\.85\sbf net/);
   await shown(page, 'board-row-total').scrollIntoViewIfNeeded();
   await checkScreen(page, 'boards-finished');
 
@@ -100,7 +100,7 @@ test('a saved list is booked once, edited, copied, filtered and deleted', async 
   await tap(page, 'Save');
   await tap(page, /^Update the project expense/);
   await tap(page, /^Booked as an expense/);
-  await expect(shown(page, 'result')).toContainText(/\$66\.00\s*Expenses/);
+  await expect(shown(page, 'project-total')).toContainText(/\$66\.00\s*Expenses/);
   await tap(page, 'Back');
 
   await tap(page, 'More actions');
@@ -156,7 +156,9 @@ test('a job is priced four ways from its lists, and quoted without its markup', 
   await choose(page, 'Markup');
   await choose(page, '300%');
   await restart(page);
-  await expect(shown(page, 'result')).toContainText(/\$400\.00.*\$100\.00\s*Profit\s*33\.3%\s*Markup\s*25%\s*Margin/);
+  await expect(shown(page, 'result')).toContainText(
+    /\$400\.00.*\$100\.00\s*Profit\s*33\.3%\s*Overall markup\s*25%\s*Margin/,
+  );
   await tap(page, 'Create quote');
   await expect(shown(page, 'line')).toHaveText([/Bench.*\$400\.00/]);
   await expect(total(page)).toContainText('$400.00');

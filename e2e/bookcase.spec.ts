@@ -58,7 +58,7 @@ test(
 
     await openProject(page, 'Walnut bookcase');
     await addChangeOrder(page, 'Glass doors', '385');
-    await expect(headline(page)).toHaveText('$4,406.12');
+    await expect(shown(page, 'project-total')).toContainText('$4,406.12');
 
     await openBusiness(page, 'Billing');
     await shown(page, 'document').click();

@@ -69,8 +69,8 @@ export function BoardListScreen({ list }: ListScreenProps): ReactNode {
       <GroupTotals totals={totals} words={words} />
       <Section title={t('boards.boards')}>
         {list.rows.map((row) => {
-          const { net, cost } = rowTotals.get(row.id)!;
-          return <BoardLine key={row.id} {...row} net={net} cost={cost} words={words} onOpen={editRow} />;
+          const { toBuy, cost } = rowTotals.get(row.id)!;
+          return <BoardLine key={row.id} {...row} toBuy={toBuy} cost={cost} words={words} onOpen={editRow} />;
         })}
       </Section>
       <UnitToggle value={list.units} onChange={(units) => changeBoardList(list.id, { units })} />

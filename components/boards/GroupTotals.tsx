@@ -17,7 +17,7 @@ export function GroupTotals({ totals, words }: { totals: BoardTotals; words: Wor
           <ListRow
             key={group.key}
             title={words.group(group)}
-            detail={t('boards.netAndToBuy', { net: words.volume(group.net), toBuy: words.volume(group.toBuy) })}
+            detail={words.volumes(group)}
             value={words.cost(group.cost)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 
 import { lastPriceOf, speciesSuggestions, type PastPrice } from '@/lib/domain/boards/past-prices';
-import { SIDES } from '@/lib/domain/boards/stock-sizes';
+import type { Sizes } from '@/lib/domain/boards/stock-sizes';
 import type { RowTotal } from '@/lib/domain/boards/totals';
 import { readRow, type RowDraft } from '@/lib/domain/boards/worksheet';
 import type { UnitSystem } from '@/lib/domain/numbers/size';
@@ -40,24 +40,27 @@ export function RowEditor({ draft, total, units, currency, pastPrices, insist, o
   const needed = (entry: string): string | undefined =>
     insist && entry === '' ? t('common.fields.required') : undefined;
 
+  const sizeField = (side: keyof Sizes): ReactNode => (
+    <SizeField
+      units={units}
+      label={t(`common.${side}`)}
+      value={draft[side]}
+      error={needed(draft[side])}
+      onChange={(size) => change({ [side]: size })}
+    />
+  );
+
   const suggestions = speciesSuggestions(pastPrices, draft.species);
   const last = pricePer === 'piece' ? null : lastPriceOf(pastPrices, draft.species, (total?.row ?? draft).thickness);
 
   return (
     <Card testID="board-editor">
-      <Split least={88}>
-        {SIDES.map((side) => (
-          <SizeField
-            key={side}
-            units={units}
-            label={t(`common.${side}`)}
-            value={draft[side]}
-            error={needed(draft[side])}
-            onChange={(size) => change({ [side]: size })}
-          />
-        ))}
+      <Split least={110}>
+        {sizeField('thickness')}
+        {sizeField('width')}
       </Split>
       <Split least={110}>
+        {sizeField('length')}
         <NumberField
           label={t('common.quantity')}
           allow="positive"
@@ -67,6 +70,8 @@ export function RowEditor({ draft, total, units, currency, pastPrices, insist, o
           error={needed(draft.qty)}
           onChange={(qty) => change({ qty })}
         />
+      </Split>
+      <Split least={110}>
         {pricePer === 'piece' ? (
           <MoneyField
             fine
@@ -78,8 +83,8 @@ export function RowEditor({ draft, total, units, currency, pastPrices, insist, o
         ) : (
           <VolumePriceField {...{ price, pricePer, units, currency }} onChange={change} />
         )}
+        <TextField label={t('boards.species')} value={draft.species} onChange={(species) => change({ species })} />
       </Split>
-      <TextField label={t('boards.species')} value={draft.species} onChange={(species) => change({ species })} />
       {(suggestions.length > 0 || last) && (
         <ChipStrip>
           {last && (
@@ -102,17 +107,18 @@ export function RowEditor({ draft, total, units, currency, pastPrices, insist, o
       <Divider />
       <Row>
         <Column grow gap="none" testID="board-row-total">
-          <Text type="strong" tone={total ? 'accent' : 'muted'}>
-            {total
-              ? [words.volume(total.net), total.cost !== null && words.cost(total.cost)].filter(Boolean).join(' · ')
-              : '–'}
-          </Text>
           {total && (
-            <Text type="small" tone="muted">
-              {draft.allowances
-                ? t('boards.finished.rough', { sizes: words.sizes(total.row) })
-                : words.sizes(total.row)}
-            </Text>
+            <>
+              <Text type="strong" tone="accent">
+                {draft.allowances
+                  ? t('boards.finished.rough', { sizes: words.sizes(total.row) })
+                  : words.sizes(total.row)}
+              </Text>
+              <Text type="small" tone="muted">
+                {words.volumes(total)}
+                {total.cost !== null && ` · ${words.cost(total.cost)}`}
+              </Text>
+            </>
           )}
         </Column>
         <IconButton look="tinted" danger icon="trash-outline" label={t('boards.remove')} onPress={onRemove} />

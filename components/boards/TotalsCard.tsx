@@ -14,11 +14,11 @@ type Props = {
   leftOut?: number;
 };
 
-/** Leads with the cost, or with the volume until something has a price. Its height holds still while one types. */
+/** Shows its stats even when empty, so that the fields below hold still while one types. */
 export function TotalsCard({ boards, totals, missing, leftOut = 0 }: Props): ReactNode {
   const words = useWording(boards);
   const { t, format } = words;
-  const priced = totals.cost !== null;
+  const headline = words.headline(totals);
   const notes = [...notesOn(boards, words), ...(leftOut > 0 ? [t('boards.leftOut', { count: leftOut })] : [])];
   const stats = [
     { label: t('boards.net'), value: words.volume(totals.net) },
@@ -27,8 +27,8 @@ export function TotalsCard({ boards, totals, missing, leftOut = 0 }: Props): Rea
   ];
   return (
     <ResultCard
-      label={t(priced ? 'boards.cost' : 'boards.toBuy')}
-      figure={missing ? null : priced ? words.cost(totals.cost) : words.volume(totals.toBuy)}
+      label={headline.label}
+      figure={missing ? null : headline.figure}
       sentence={missing ?? notes.join(' ')}
       stats={missing ? stats.map(({ label }) => ({ label, value: '–' })) : stats}
     />

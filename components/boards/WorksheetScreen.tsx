@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { MAX_LINE } from '../fields/TextField';
 import { WasteField } from '../fields/WasteField';
+import { FigureFooter } from '../FigureFooter';
 import { ListRow } from '../ListRow';
 import type { ScreenProps } from '../Screen';
 import { ToolScreen } from '../tools/ToolScreen';
@@ -62,7 +63,7 @@ export function WorksheetScreen({ state, currency, saveLabel, onSave, children, 
       return <RowEditor key={id} {...editor} onChange={changeRow} onRemove={() => state.removeRow(id)} />;
     }
     if (total)
-      return <BoardLine key={id} {...total.row} net={total.net} cost={total.cost} words={words} onOpen={openRow} />;
+      return <BoardLine key={id} {...total.row} toBuy={total.toBuy} cost={total.cost} words={words} onOpen={openRow} />;
     const title = draft.species || t('boards.lumber');
     return (
       <ListRow
@@ -77,8 +78,14 @@ export function WorksheetScreen({ state, currency, saveLabel, onSave, children, 
     );
   }
 
+  const { label, figure } = words.headline(totals);
+  const footer = (
+    <FigureFooter label={label} figure={missing ? null : figure}>
+      <Button label={saveLabel} onPress={save} />
+    </FigureFooter>
+  );
   return (
-    <ToolScreen tool="board-foot" footer={<Button label={saveLabel} onPress={save} />} {...screen}>
+    <ToolScreen tool="board-foot" footer={footer} {...screen}>
       <TotalsCard boards={boards} totals={totals} missing={missing ? t(missing) : undefined} leftOut={leftOut.length} />
       <UnitToggle value={units} onChange={(chosen) => change({ units: chosen })} />
       {sheet.rows.map(renderRow)}

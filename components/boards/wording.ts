@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useFormats, useText } from '@/context/text';
 import { quartersOf, type Sizes } from '@/lib/domain/boards/stock-sizes';
-import type { Boards, GroupTotal } from '@/lib/domain/boards/totals';
+import type { Boards, Figures, GroupTotal } from '@/lib/domain/boards/totals';
 import { priceIn, VOLUME_UNIT } from '@/lib/domain/boards/volume';
 import type { Decimal, Minor } from '@/lib/domain/numbers/money';
 import type { StoredSize, UnitSystem } from '@/lib/domain/numbers/size';
@@ -15,6 +15,9 @@ export type Wording = {
   t: Translate;
   format: Formats;
   volume(amount: Decimal): string;
+  volumes(figures: Figures): string;
+  /** The cost, or the volume until something has a price. */
+  headline(figures: Figures): { label: string; figure: string };
   cost(amount: Minor | null): string;
   thickness(size: StoredSize): string;
   sizes(sizes: Sizes): string;
@@ -27,6 +30,9 @@ export function wordingOf(t: Translate, format: Formats, units: UnitSystem, curr
   const size = (value: StoredSize, bare = units === 'metric'): string =>
     format.size(value, { units, fine: true, bare });
 
+  const volume = (amount: Decimal): string => `${format.number(amount)}\u00a0${t(`boards.unit.${unit}`)}`;
+  const cost = (amount: Minor | null): string => (amount === null ? '–' : format.money(amount, currency));
+
   function thickness(value: StoredSize, bare = false): string {
     const quarters = units === 'imperial' && quartersOf(value);
     return quarters ? `${quarters}/4` : size(value, bare);
@@ -36,8 +42,13 @@ export function wordingOf(t: Translate, format: Formats, units: UnitSystem, curr
     t,
     format,
     thickness,
-    volume: (amount) => `${format.number(amount)}\u00a0${t(`boards.unit.${unit}`)}`,
-    cost: (amount) => (amount === null ? '–' : format.money(amount, currency)),
+    volume,
+    cost,
+    volumes: ({ net, toBuy }) => t('boards.netAndToBuy', { net: volume(net), toBuy: volume(toBuy) }),
+    headline: (figures) =>
+      figures.cost === null
+        ? { label: t('boards.toBuy'), figure: volume(figures.toBuy) }
+        : { label: t('boards.cost'), figure: cost(figures.cost) },
     sizes: (sizes) =>
       [thickness(sizes.thickness, units === 'metric'), size(sizes.width), size(sizes.length, false)].join(' × '),
     price({ price, pricePer }) {

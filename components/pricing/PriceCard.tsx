@@ -31,7 +31,7 @@ export function PriceCard({ outcome, currency }: { outcome: Pricing | Obstacle; 
       sentence={sentence()}
       stats={[
         { label: t('pricing.profit'), value: pricing ? format.money(pricing.profit, currency) : '–' },
-        { label: t('pricing.markup'), value: pricing?.markup ? format.percent(pricing.markup) : '–' },
+        { label: t('pricing.overallMarkup'), value: pricing?.markup ? format.percent(pricing.markup) : '–' },
         { label: t('pricing.margin'), value: pricing ? format.percent(pricing.margin) : '–' },
       ]}
     />

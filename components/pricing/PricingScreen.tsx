@@ -5,7 +5,7 @@ import { startQuote } from '@/context/documents';
 import { ask, showToast } from '@/context/notices';
 import { recordPricingModel, usePricing, type PricingOrigin, type PricingState } from '@/context/pricing';
 import { useSetting } from '@/context/settings';
-import { useText } from '@/context/text';
+import { useFormats, useText } from '@/context/text';
 import { PRICING_MODELS } from '@/lib/domain/pricing/job';
 import { priceJob } from '@/lib/domain/pricing/price';
 import { Refusal } from '@/lib/domain/refusal';
@@ -15,6 +15,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Segmented } from '../Chips';
 import { ProjectPicker } from '../fields/ProjectPicker';
+import { FigureFooter } from '../FigureFooter';
 import { Loading } from '../Screen';
 import { ToolScreen } from '../tools/ToolScreen';
 import { Breakdown } from './Breakdown';
@@ -25,8 +26,10 @@ import { quoteLineOf } from './quote-lines';
 
 function Calculator({ state }: { state: PricingState }): ReactNode {
   const t = useText();
+  const format = useFormats();
   const { job, change, sources, project, currency } = state;
   const outcome = priceJob(job, sources, currency);
+  const pricing = typeof outcome === 'string' ? null : outcome;
   const foreign = useSetting('currency') !== currency;
 
   async function createQuote(): Promise<void> {
@@ -48,7 +51,11 @@ function Calculator({ state }: { state: PricingState }): ReactNode {
     <ToolScreen
       tool="pricing"
       action={{ icon: 'refresh-outline', label: t('boards.startOver'), onPress: startOver }}
-      footer={<Button icon="document-text-outline" label={t('pricing.createQuote')} onPress={createQuote} />}
+      footer={
+        <FigureFooter label={t('pricing.beforeTax')} figure={pricing && format.money(pricing.price, currency)}>
+          <Button label={t('pricing.createQuote')} onPress={createQuote} />
+        </FigureFooter>
+      }
     >
       <PriceCard outcome={outcome} currency={currency} />
       <Segmented
@@ -60,7 +67,7 @@ function Calculator({ state }: { state: PricingState }): ReactNode {
       {foreign && <Banner message={t('pricing.inCurrency', { currency })} />}
       <ModelCards state={state} />
       <ExtrasCard state={state} />
-      {typeof outcome !== 'string' && <Breakdown pricing={outcome} currency={currency} />}
+      {pricing && <Breakdown pricing={pricing} currency={currency} />}
       <Card>
         <ProjectPicker value={job.projectId} onChange={(projectId) => change({ projectId })} />
       </Card>
