@@ -1,8 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import DragList, { type DragListRenderItemInfo } from 'react-native-draglist';
 
 import { SPACE, TARGET } from '@/constants/tokens';
 import { feel } from '@/context/feel';
@@ -27,19 +25,27 @@ type Props = {
   onMove(id: string, index: number): Promise<void>;
 };
 
-/** A short list in the user's order, for a `Screen` with `scroll={false}`. Only it loads the gesture libraries. */
+/** A short list in the user's order, for a `Screen` with `scroll={false}`. */
 export function ReorderList({ rows, hint, onOpen, onMove }: Props): ReactNode {
   const t = useText();
   const cardStyle = useCardStyle();
-  const scroller = useAnimatedRef<Animated.ScrollView>();
 
-  const renderRow = ({ item: { id, title, detail }, index }: { item: ReorderRow; index: number }): ReactNode => (
-    <Row gap="none" testID="reorder-row" style={cardStyle}>
-      <Sortable.Handle>
-        <View aria-hidden testID="drag-handle" style={styles.handle}>
-          <Icon name="reorder-three-outline" size={24} tone="muted" />
-        </View>
-      </Sortable.Handle>
+  const renderRow = ({
+    item: { id, title, detail },
+    index,
+    ...drag
+  }: DragListRenderItemInfo<ReorderRow>): ReactElement => (
+    <Row gap="none" testID="reorder-row" style={[cardStyle, styles.row, drag.isActive && styles.lifted]}>
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        testID="drag-handle"
+        onResponderGrant={drag.onDragStart}
+        onResponderRelease={drag.onDragEnd}
+        style={[styles.handle, HOLD_STILL]}
+      >
+        <Icon name="reorder-three-outline" size={24} tone="muted" />
+      </View>
       <Touch label={`${title}, ${detail}`} onPress={() => onOpen(id)} style={[rowStyle, styles.words]}>
         <RowBody title={title} detail={detail} />
       </Touch>
@@ -61,29 +67,32 @@ export function ReorderList({ rows, hint, onOpen, onMove }: Props): ReactNode {
   );
 
   return (
-    <GestureHandlerRootView>
-      <Animated.ScrollView ref={scroller} contentContainerStyle={frameStyles.content}>
+    <DragList
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      onDragBegin={() => feel('choose')}
+      onReordered={(from, to) => onMove(rows[from].id, to).catch(reportError)}
+      ListHeaderComponent={
         <Text type="small" tone="muted">
           {hint}
         </Text>
-        <Sortable.Grid
-          data={rows}
-          renderItem={renderRow}
-          rowGap={SPACE.sm}
-          customHandle
-          dragActivationDelay={0}
-          activeItemScale={1.02}
-          overDrag="vertical"
-          scrollableRef={scroller}
-          onDragStart={() => feel('choose')}
-          onDragEnd={({ key, toIndex }) => void onMove(key, toIndex).catch(reportError)}
-        />
-      </Animated.ScrollView>
-    </GestureHandlerRootView>
+      }
+      containerStyle={styles.list}
+      contentContainerStyle={[frameStyles.content, styles.close]}
+    />
   );
 }
 
+// In a browser a drag would otherwise scroll the page or select its text.
+const HOLD_STILL = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
+
 const styles = StyleSheet.create({
+  list: { flex: 1 },
+  close: { gap: 0 },
+  // A margin rather than a gap, since the list moves rows by their measured height.
+  row: { marginTop: SPACE.sm },
+  lifted: { opacity: 0.85 },
   handle: { width: TARGET, height: 64, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, paddingHorizontal: 0 },
 });

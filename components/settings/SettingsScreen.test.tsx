@@ -2,12 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launch } from '@/test/phone-app';
 
-// Reanimated's own mock lacks what the sortable grid needs, so dragging is tested in the browser.
-jest.mock('react-native-sortables', () => {
-  const { FlatList, View } = jest.requireActual('react-native');
-  return { Grid: FlatList, Handle: View };
-});
-
 test('a status is added from Settings, and the built-in ones follow the language', async () => {
   await launch('/settings');
   fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
