@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pickFiles } from '@/lib/platform/pick-files';
 import { launch } from '@/test/phone-app';
+
+jest.mock('@/lib/platform/pick-files', () => ({ pickFiles: jest.fn() }));
 
 test('a part is planned and taken to the saw', async () => {
   await launch('/tools/sheet-cuts');
@@ -11,4 +14,14 @@ test('a part is planned and taken to the saw', async () => {
   expect(await screen.findByTestId('result-figure')).toHaveTextContent('1 sheet');
   fireEvent.press(screen.getByTestId('layout'));
   expect(await screen.findByText('Rip at 11 3/32"')).toBeOnTheScreen();
+});
+
+test('a UTF-16 file is imported with the text decoder that a phone has', async () => {
+  const bytes = new Uint8Array(Buffer.from('\ufeffLabel;Length (mm);Qty\nTürfries;720;2', 'utf16le'));
+  pickFiles.mockResolvedValue([{ name: 'parts.csv', size: bytes.length, read: async () => bytes }]);
+  await launch('/tools/lumber-cuts');
+  fireEvent.press(await screen.findByRole('button', { name: 'Import' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Choose file' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Add 2 parts' }));
+  expect(await screen.findByTestId('part')).toHaveTextContent(/Türfries/);
 });
