@@ -15,8 +15,8 @@ const MOST_NODES = P('rnodes', 300),
   GROW = P('lgrow', 0.0007),
   JITTER = P('ljit', 0.01),
   FADE = P('lfade', 0.9),
-  LPOW = P('lpow', 0),
-  PAIR = P('pair', 0.1),
+  LPOW = P('lpow', 0.1),
+  PAIR = P('pair', 0.3),
   LPER = P('lper', 200),
   EVERY = P('levery', 1);
 

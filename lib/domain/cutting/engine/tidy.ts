@@ -45,6 +45,24 @@ export function* tidy(problem: Problem, best: Best, random: Random): Task {
     if (isEmptied) best.offer(bench.sheets);
   }
 
+  /** Packs the emptiest sheet's parts into an ever narrower band, which leaves a full-length offcut. */
+  function* narrow(steps: number): Task {
+    const sheets = best.sheets.slice();
+    const last = emptiest(problem, sheets);
+    const { stock } = sheets[last];
+    for (;;) {
+      const { length } = problem.stocks[stock];
+      const { root } = sheets[last];
+      const width = root.width - 1;
+      if (length * width < root.area) return;
+      const band = { ...problem, stocks: [{ ...problem.stocks[stock], width, area: length * width, qty: 1 }] };
+      const bandBench = new Workbench(band, random, true);
+      if (!(yield* new Repacker(band, bandBench, random).settle(kindsIn(root), steps))) return;
+      sheets[last] = { stock, root: bandBench.sheets[0].root };
+      best.offer(sheets);
+    }
+  }
+
   function* polish(steps: number): Task {
     yield* bench.load(best.sheets, best.noDearer);
     let neatness = best.neatness;
@@ -68,6 +86,7 @@ export function* tidy(problem: Problem, best: Best, random: Random): Task {
       yield* simplify([sheets[tries % sheets.length]], (3 * steps) / (sheets.length + 2));
     }
     if (best.sheets.length > 1) yield* drain(steps);
+    yield* narrow(steps / 2);
     yield* polish(steps);
     if (best.revision === revision && steps >= ENOUGH_STEPS) return;
   }
