@@ -68,7 +68,7 @@ test('board feet are costed live, in either units, and from finished sizes', { t
   await chooseAction(page, 'Share as text');
   await expect(toast(page)).toContainText('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /• 2 pieces, 4\/4 × 6" × 96".*Total: .*\$67\.39/s,
+    /• 1 piece, 2" × 6" × 120".*4\/4 × 2 3\/4" × 97".*Total: .*\$67\.39/s,
   );
   await chooseAction(page, 'Print or share');
   await expect(page.frameLocator('iframe:visible').locator('body')).toContainText(/<b>Hall<\/b> table.*\$67\.39/s);

@@ -51,7 +51,8 @@ export function RowEditor({ draft, total, units, currency, pastPrices, insist, o
   );
 
   const suggestions = speciesSuggestions(pastPrices, draft.species);
-  const last = pricePer === 'piece' ? null : lastPriceOf(pastPrices, draft.species, (total?.row ?? draft).thickness);
+  const past = pricePer === 'piece' ? null : lastPriceOf(pastPrices, draft.species, (total?.row ?? draft).thickness);
+  const last = past?.price === price && past.pricePer === pricePer ? null : past;
 
   return (
     <Card testID="board-editor">

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useFormats, useText } from '@/context/text';
-import { quartersOf, type Sizes } from '@/lib/domain/boards/stock-sizes';
+import { isNominal, quartersOf, type Sizes } from '@/lib/domain/boards/stock-sizes';
 import type { Boards, Figures, GroupTotal } from '@/lib/domain/boards/totals';
 import { priceIn, VOLUME_UNIT } from '@/lib/domain/boards/volume';
 import type { Decimal, Minor } from '@/lib/domain/numbers/money';
@@ -49,8 +49,11 @@ export function wordingOf(t: Translate, format: Formats, units: UnitSystem, curr
       figures.cost === null
         ? { label: t('boards.toBuy'), figure: volume(figures.toBuy) }
         : { label: t('boards.cost'), figure: cost(figures.cost) },
-    sizes: (sizes) =>
-      [thickness(sizes.thickness, units === 'metric'), size(sizes.width), size(sizes.length, false)].join(' × '),
+    sizes(sizes) {
+      // Asked for as 8/4, a 2×6 would come as rough stock.
+      const first = isNominal(sizes) ? size(sizes.thickness) : thickness(sizes.thickness, units === 'metric');
+      return [first, size(sizes.width), size(sizes.length, false)].join(' × ');
+    },
     price({ price, pricePer }) {
       if (price === null) return t('boards.noPrice');
       const per = pricePer === 'piece' ? pricePer : unit;

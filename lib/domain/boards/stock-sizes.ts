@@ -32,6 +32,9 @@ export const NOMINAL_SECTIONS: Record<UnitSystem, Section[]> = {
   metric: sections('metric', '50×100 50×150 50×200 25×50 25×100 25×150 25×200 50×50 75×75 100×100'),
 };
 
+export const isNominal = ({ thickness, width }: Omit<Section, 'name'>): boolean =>
+  NOMINAL_SECTIONS.imperial.some((section) => section.thickness === thickness && section.width === width);
+
 export type Sizes = Pick<BoardRow, 'thickness' | 'width' | 'length'>;
 export const SIDES = ['thickness', 'width', 'length'] as const;
 

@@ -37,7 +37,7 @@ export function worksheetOf({ units, wastePct, rows }: BoardList): Worksheet {
   return { units, wastePct, rows: drafts, openId: drafts.length === 1 ? drafts[0].id : null };
 }
 
-export function readRow({ allowances, ...draft }: RowDraft): RowReading {
+function interpret({ allowances, ...draft }: RowDraft): RowReading {
   if (draft.width === '' && draft.length === '') return { state: 'blank' };
   const needed = [draft.qty, ...SIDES.flatMap((side) => [draft[side], allowances?.[side] ?? '0'])];
   if (!needed.every(hasValue) || isRejected(draft.price)) return { state: 'unfinished' };
@@ -53,6 +53,14 @@ export function readRow({ allowances, ...draft }: RowDraft): RowReading {
   return volume.gt(MAX_VOLUME) || netCostOf(row, volume)?.gt(MAX_AMOUNT)
     ? { state: 'tooLarge' }
     : { state: 'ready', row };
+}
+
+// A key press replaces one draft, so the other rows of a long list need not be read again.
+const readings = new WeakMap<RowDraft, RowReading>();
+
+export function readRow(draft: RowDraft): RowReading {
+  if (!readings.has(draft)) readings.set(draft, interpret(draft));
+  return readings.get(draft)!;
 }
 
 export type WorksheetReading = {
