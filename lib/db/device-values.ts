@@ -31,3 +31,7 @@ export async function readDrafts(q: Reader): Promise<Record<string, unknown>> {
 
 export const writeDraft = (tx: Writer, key: string, value: unknown): Promise<void> =>
   writeDeviceValue(tx, DRAFT + key, value ?? null);
+
+export async function removeDrafts({ raw }: Writer): Promise<void> {
+  await raw.delete(deviceValues).where(like(deviceValues.key, `${DRAFT}%`));
+}

@@ -1,0 +1,81 @@
+import { changeCloudState } from '@/lib/db/backup-state';
+import { removeDrafts } from '@/lib/db/device-values';
+import { readSnapshot, REFERENCES, writeSnapshot } from '@/lib/db/snapshot';
+import type { Writer } from '@/lib/db/writer';
+import { mediaPath } from '@/lib/domain/backup/archive';
+import { merge, replace } from '@/lib/domain/backup/merge';
+import { unwatched, type Progress } from '@/lib/domain/backup/progress';
+import { mediaNamedBy, type Snapshot } from '@/lib/domain/backup/snapshot';
+import type { FileStore } from '@/lib/domain/ports';
+
+import { sizesOf, type Shop } from './export';
+import type { Found } from './inspect';
+import { withSafetyCopy } from './safety';
+
+/** A file that cannot be removed only takes up room. */
+async function discard(files: FileStore, names: string[]): Promise<void> {
+  for (const name of names) await files.remove(name).catch(() => undefined);
+}
+
+/** Media never change under their name, so only those that the device lacks are copied. Each is noted in `added`. */
+async function copyMedia({ db, files }: Shop, found: Found, added: string[], progress: Progress): Promise<void> {
+  const present = await sizesOf(files);
+  const { parts } = found.backup;
+  if (parts.flat().length === 0) return;
+  // A file that no record names may be half of one, left when the app was closed during an import.
+  const trusted = mediaNamedBy(await db.read(readSnapshot));
+  async function copyPart(index: number): Promise<void> {
+    const lacking = parts[index].filter((name) => !present.get(name) || !trusted.has(name));
+    if (lacking.length === 0) return;
+    const archive = await found.openPart(index);
+    for (const name of lacking) {
+      const bytes = await archive.read(mediaPath(name));
+      if (present.get(name) === bytes.length) continue;
+      if (!present.has(name)) added.push(name);
+      await files.write(name, bytes);
+    }
+  }
+  for (const index of parts.keys()) {
+    await progress('copying', index / parts.length);
+    await copyPart(index);
+  }
+}
+
+/** New files first, then all records in one transaction, and only then the files that nothing names any more. */
+async function takeIn(
+  shop: Shop,
+  found: Found,
+  progress: Progress,
+  combine: (tx: Writer, mine: Snapshot) => Promise<Snapshot>,
+): Promise<void> {
+  const added: string[] = [];
+  let unused: string[];
+  try {
+    await copyMedia(shop, found, added, progress);
+    unused = await shop.db.write(async (tx) => {
+      const before = await readSnapshot(tx.q, progress);
+      const after = await combine(tx, before);
+      await writeSnapshot(tx, before, after, progress);
+      const named = mediaNamedBy(after);
+      return [...mediaNamedBy(before), ...added].filter((name) => !named.has(name));
+    });
+  } catch (error) {
+    await discard(shop.files, added);
+    throw error;
+  }
+  const cameWithMedia = found.backup.parts.length > 0;
+  if (cameWithMedia) await discard(shop.files, unused);
+}
+
+export const mergeBackup = (shop: Shop, found: Found, progress = unwatched): Promise<void> =>
+  takeIn(shop, found, progress, async (_, mine) => merge(mine, found.backup.data, REFERENCES));
+
+export const replaceWithBackup = (shop: Shop, found: Found, safety: FileStore, progress = unwatched): Promise<void> =>
+  withSafetyCopy(shop, safety, progress, () =>
+    takeIn(shop, found, progress, async (tx, mine) => {
+      await removeDrafts(tx);
+      // What other devices have sent is no longer all here, so the next sync reads it again.
+      await changeCloudState(tx, () => ({ merged: [] }));
+      return replace(mine, found.backup.data);
+    }),
+  );

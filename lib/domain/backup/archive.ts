@@ -1,0 +1,85 @@
+import { buf as crcOfBytes } from 'crc-32';
+import JSZip, { type JSZipObject, type JSZipStreamHelper } from 'jszip';
+import * as z from 'zod/mini';
+
+import * as f from '../records/fields';
+import { Refusal } from '../refusal';
+import { follow } from './check';
+import { readSigned, SIGNATURE } from './format';
+import { ARCHIVE_BYTES, ENTRY_BYTES, MB, refusePast } from './limits';
+
+export const RECORDS_PATH = 'backup.json';
+export const mediaPath = (name: string): string => `media/${name}`;
+
+const CONTENTS_PATH = 'contents.json';
+const CONTENTS_BYTES = 2 * MB;
+const LEAVES_FOLDER = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
+
+const contents = z.object({ entries: z.array(z.object({ path: f.text, size: f.count, crc32: f.count })) });
+
+export type Entry = { path: string; bytes: Uint8Array };
+
+/** `read` checks the entry's size and checksum. */
+export type Archive = { paths: Set<string>; read(path: string): Promise<Uint8Array> };
+
+export const looksLikeZip = (bytes: Uint8Array): boolean => bytes[0] === 0x50 && bytes[1] === 0x4b;
+
+export function packArchive(entries: Entry[]): Promise<Uint8Array> {
+  const zip = new JSZip();
+  const listed = entries.map(({ path, bytes }) => ({ path, size: bytes.length, crc32: crcOfBytes(bytes) >>> 0 }));
+  zip.file(CONTENTS_PATH, JSON.stringify({ ...SIGNATURE, entries: listed }));
+  for (const { path, bytes } of entries) {
+    // Photos and memos are compressed already.
+    const compression = path === RECORDS_PATH ? 'DEFLATE' : 'STORE';
+    zip.file(path, bytes, { compression, compressionOptions: { level: 1 }, createFolders: false });
+  }
+  return zip.generateAsync({ type: 'uint8array' });
+}
+
+type Streamable = JSZipObject & { internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array> };
+
+/** Stops at `most` bytes, whatever size the ZIP claims. */
+const unpack = (entry: JSZipObject, most: number): Promise<Uint8Array> =>
+  new Promise((resolve, reject) => {
+    const bytes = new Uint8Array(most);
+    let length = 0;
+    const stream = (entry as Streamable).internalStream('uint8array');
+    stream.on('data', (chunk) => {
+      if (length + chunk.length > most) {
+        stream.pause();
+        return reject(new RangeError(entry.name));
+      }
+      bytes.set(chunk, length);
+      length += chunk.length;
+    });
+    stream.on('error', reject);
+    stream.on('end', () => resolve(bytes.subarray(0, length)));
+    stream.resume();
+  });
+
+export async function openArchive(bytes: Uint8Array, name: string): Promise<Archive> {
+  const damaged = (): never => {
+    throw new Refusal('backup.errors.damaged', { name });
+  };
+  refusePast(ARCHIVE_BYTES, bytes.length, name);
+  const zip = await JSZip.loadAsync(bytes).catch(damaged);
+  if (Object.values(zip.files).some((entry) => LEAVES_FOLDER.test(entry.unsafeOriginalName ?? entry.name))) {
+    throw new Refusal('backup.errors.unsafeName', { name });
+  }
+  const list = zip.file(CONTENTS_PATH);
+  if (!list) throw new Refusal('backup.errors.foreign', { name });
+  const { entries } = follow(contents, readSigned(await unpack(list, CONTENTS_BYTES).catch(damaged), name), name);
+  let unpacked = 0;
+  for (const { size } of entries) {
+    refusePast(ENTRY_BYTES, size, name);
+    refusePast(ARCHIVE_BYTES, (unpacked += size), name);
+  }
+
+  const byPath = new Map(entries.map((entry) => [entry.path, entry]));
+  async function read(path: string): Promise<Uint8Array> {
+    const { size, crc32 } = byPath.get(path) ?? damaged();
+    const found = await unpack(zip.file(path) ?? damaged(), size).catch(damaged);
+    return found.length === size && crcOfBytes(found) >>> 0 === crc32 ? found : damaged();
+  }
+  return { paths: new Set(byPath.keys()), read };
+}
