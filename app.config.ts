@@ -5,6 +5,7 @@ import prompts from './lib/i18n/permission-prompts.json';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.woodshop.business';
+const { ICLOUD_CONTAINER, GOOGLE_IOS_CLIENT_ID, GOOGLE_ANDROID_CLIENT_ID } = process.env;
 const GROUND = { light: '#F0F4F8', dark: '#0B1120' };
 
 const cameraPermission = prompts.en.NSCameraUsageDescription;
@@ -29,7 +30,8 @@ const config: ExpoConfig = {
   name: 'Woodshop',
   slug: 'woodworking-shop-business',
   version,
-  scheme: 'woodshop',
+  // Google's sign-in returns to the app under its id.
+  scheme: GOOGLE_IOS_CLIENT_ID || GOOGLE_ANDROID_CLIENT_ID ? ['woodshop', APP_ID] : 'woodshop',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
@@ -43,7 +45,14 @@ const config: ExpoConfig = {
   },
   locales: Object.fromEntries(Object.entries(prompts).map(([language, ios]) => [language, { ios }])),
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
-  extra: { donateTiers: JSON.parse(process.env.DONATE_TIERS ?? '[]') },
+  extra: {
+    cloud: {
+      appId: APP_ID,
+      iCloud: !!ICLOUD_CONTAINER,
+      googleClientIds: { ios: GOOGLE_IOS_CLIENT_ID, android: GOOGLE_ANDROID_CLIENT_ID },
+    },
+    donateTiers: JSON.parse(process.env.DONATE_TIERS ?? '[]'),
+  },
   plugins: [
     ['expo-router', { asyncRoutes: false, sitemap: false }],
     [
@@ -65,5 +74,9 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
   ],
 };
+
+if (ICLOUD_CONTAINER) {
+  config.plugins?.push(['react-native-cloud-storage', { iCloudContainerIdentifier: ICLOUD_CONTAINER }]);
+}
 
 export default withoutPush(config);

@@ -10,6 +10,7 @@ import { reportReturnFromPage } from '@/lib/platform/donate';
 import { readFlags } from '@/lib/platform/flags';
 import { readRegion } from '@/lib/platform/region';
 
+import { startCloudSync } from './cloud';
 import { connect } from './database';
 import { saveDrafts } from './drafts';
 import { reportError } from './notices';
@@ -35,5 +36,6 @@ export async function start(): Promise<void> {
 
   db.subscribe((tables) => void (tables.has('settings') && refreshSettings().catch(reportError)));
   sweepLogos(db, mediaFiles).catch(console.error);
+  startCloudSync();
   AppState.addEventListener('change', (state) => state !== 'active' && saveDrafts());
 }

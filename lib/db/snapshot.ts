@@ -25,7 +25,7 @@ export async function readSnapshot(q: Reader, progress: Progress = unwatched): P
   for (const [index, family] of FAMILIES.entries()) {
     await progress('reading', index / FAMILIES.length);
     const rows: Row[] = [];
-    for (let full = true; full; ) {
+    for (let full = true; full;) {
       const after = gt(family.id, rows[rows.length - 1]?.id ?? '');
       const batch = (await q.select().from(family).where(after).orderBy(family.id).limit(BATCH)) as Row[];
       rows.push(...batch);

@@ -1,30 +1,39 @@
 import type * as Phone from './files';
 
-const folder = async (): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('media', { create: true });
+const folder = async (folderName: string): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(folderName, { create: true });
 
-const open = async (name: string): Promise<File> => (await (await folder()).getFileHandle(name)).getFile();
+const open = async (name: string, folderName = 'media'): Promise<File> =>
+  (await (await folder(folderName)).getFileHandle(name)).getFile();
 
-async function write(name: string, content: Uint8Array | Blob): Promise<void> {
-  const stream = await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
+async function write(name: string, content: Uint8Array | Blob, folderName = 'media'): Promise<void> {
+  const stream = await (await (await folder(folderName)).getFileHandle(name, { create: true })).createWritable();
   await stream.write(content as FileSystemWriteChunkType);
   await stream.close();
 }
 
-export const mediaFiles: typeof Phone.mediaFiles = {
-  write,
-  read: async (name) => new Uint8Array(await (await open(name)).arrayBuffer()),
+const storeIn = (folderName: string): typeof Phone.mediaFiles => ({
+  write: (name, bytes) => write(name, bytes, folderName),
+  read: async (name) => new Uint8Array(await (await open(name, folderName)).arrayBuffer()),
   async remove(name) {
-    await (await folder()).removeEntry(name).catch((error: DOMException) => {
+    await (await folder(folderName)).removeEntry(name).catch((error: DOMException) => {
       if (error.name !== 'NotFoundError') throw error;
     });
   },
   async list() {
     const files = [];
-    for await (const name of (await folder()).keys()) files.push({ name, size: (await open(name)).size });
+    for await (const name of (await folder(folderName)).keys()) {
+      files.push({ name, size: (await open(name, folderName)).size });
+    }
     return files;
   },
-};
+});
+
+export const mediaFiles = storeIn('media');
+export const safetyFiles = storeIn('safety');
+
+/** A browser keeps no copies of what is picked or downloaded. */
+export const emptyCache: typeof Phone.emptyCache = () => undefined;
 
 export const mediaUri: typeof Phone.mediaUri = async (name) => URL.createObjectURL(await open(name));
 

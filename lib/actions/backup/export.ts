@@ -9,6 +9,7 @@ import { partFileName, planParts } from '@/lib/domain/backup/parts';
 import { unwatched, type Progress } from '@/lib/domain/backup/progress';
 import { mediaNamedBy } from '@/lib/domain/backup/snapshot';
 import type { FileStore } from '@/lib/domain/ports';
+import { Refusal } from '@/lib/domain/refusal';
 import type { Stamp } from '@/lib/domain/stamp';
 
 /** All that a backup is made from. `partBytes` overrides how much media one ZIP takes. */
@@ -25,7 +26,9 @@ export const sizesOf = async (files: FileStore): Promise<Map<string, number>> =>
 /** Reads the records at one moment, and shares their media out among ZIPs. */
 export async function prepareBackup(shop: Shop, progress = unwatched, earlierParts?: string[][]): Promise<Prepared> {
   const { db, files, appVersion, theme, partBytes } = shop;
-  const [data, stamp] = await db.read(async (q) => [await readSnapshot(q, progress), await readLatestStamp(q)] as const);
+  const [data, stamp] = await db.read(
+    async (q) => [await readSnapshot(q, progress), await readLatestStamp(q)] as const,
+  );
   const present = await sizesOf(files);
   const sizes = new Map<string, number>();
   const missing: string[] = [];
@@ -38,16 +41,23 @@ export async function prepareBackup(shop: Shop, progress = unwatched, earlierPar
   return { stamp, backup: { appVersion, theme, createdAt: db.device.now(), parts, missing, data } };
 }
 
-/** Held to the import's own checks, so that nobody relies on a backup that would be refused. */
-function encodeImportable(backup: Backup): Uint8Array {
-  checkSnapshot(backup.data, REFERENCES);
+/** Holds a backup to the import's own checks, so that nobody relies on one that would be refused. */
+export function requireImportable({ data }: Backup): void {
+  try {
+    checkSnapshot(data, REFERENCES);
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal('backup.errors.unimportable', error.values) : error;
+  }
+}
+
+function encodeWithinLimit(backup: Backup): Uint8Array {
   const bytes = encodeBackup(backup);
   refusePast(ENTRY_BYTES, bytes.length, RECORDS_PATH);
   return bytes;
 }
 
 export async function packPart(files: FileStore, backup: Backup, index: number): Promise<Uint8Array> {
-  const entries: Entry[] = index === 0 ? [{ path: RECORDS_PATH, bytes: encodeImportable(backup) }] : [];
+  const entries: Entry[] = index === 0 ? [{ path: RECORDS_PATH, bytes: encodeWithinLimit(backup) }] : [];
   for (const name of backup.parts[index]) entries.push({ path: mediaPath(name), bytes: await files.read(name) });
   return packArchive(entries);
 }
@@ -56,7 +66,7 @@ export async function exportJson(shop: Shop, { stem, save, progress = unwatched 
   const { backup, stamp } = await prepareBackup(shop, progress);
   const bare = { ...backup, parts: [], missing: [] };
   await progress('packing', 0);
-  await save(`${stem}.json`, encodeImportable(bare));
+  await save(`${stem}.json`, encodeWithinLimit(bare));
   return { backup: bare, stamp };
 }
 

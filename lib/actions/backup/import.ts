@@ -21,9 +21,9 @@ async function discard(files: FileStore, names: string[]): Promise<void> {
 async function copyMedia({ db, files }: Shop, found: Found, added: string[], progress: Progress): Promise<void> {
   const present = await sizesOf(files);
   const { parts } = found.backup;
-  if (parts.flat().length === 0) return;
+  const someHere = parts.flat().some((name) => present.has(name));
   // A file that no record names may be half of one, left when the app was closed during an import.
-  const trusted = mediaNamedBy(await db.read(readSnapshot));
+  const trusted = someHere ? mediaNamedBy(await db.read(readSnapshot)) : new Set();
   async function copyPart(index: number): Promise<void> {
     const lacking = parts[index].filter((name) => !present.get(name) || !trusted.has(name));
     if (lacking.length === 0) return;

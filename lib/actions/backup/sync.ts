@@ -12,7 +12,7 @@ import {
 } from '@/lib/domain/backup/cloud';
 import { Refusal } from '@/lib/domain/refusal';
 
-import { packPart, prepareBackup, type Shop } from './export';
+import { packPart, prepareBackup, requireImportable, type Shop } from './export';
 import { mergeBackup } from './import';
 import { readRecords } from './inspect';
 
@@ -74,6 +74,7 @@ async function push({ shop, target, listed }: Round): Promise<void> {
   if (intact && last.stamp === (await db.read(readLatestStamp))) return;
 
   const { backup, stamp } = await prepareBackup(shop, undefined, last?.parts);
+  requireImportable(backup);
   const parts = backup.parts.slice(1);
   for (const [index, names] of parts.entries()) {
     const part = mediaPartName(id, names);

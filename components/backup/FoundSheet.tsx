@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+
+import { importBackup, type Inspected } from '@/context/backup';
+import { useCloudState } from '@/context/cloud';
+import { ask, showToast } from '@/context/notices';
+import { useFormats, useText } from '@/context/text';
+import { translate } from '@/lib/i18n/text';
+
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { FigureLine } from '../FigureLine';
+import { Column, Split } from '../Layout';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { JobStatus } from './JobStatus';
+import { useJob } from './use-job';
+import { missingFiles, momentOf } from './wording';
+
+const COUNTED = [
+  'clients',
+  'projects',
+  'documents',
+  'payments',
+  'boardLists',
+  'cutLists',
+  'inventoryItems',
+  'journalEntries',
+] as const;
+
+export function FoundSheet({ found, onClose }: { found: Inspected; onClose(): void }): ReactNode {
+  const t = useText();
+  const formats = useFormats();
+  const job = useJob();
+  const syncing = !!useCloudState()?.provider;
+  const { createdAt, appVersion, data, parts } = found.backup;
+
+  const take = (mode: 'merge' | 'replace'): Promise<void> =>
+    job.run(async (progress) => {
+      await importBackup(found, mode, progress);
+      onClose();
+      // The backup may have brought another language.
+      showToast({ message: translate('backup.import.done') });
+    });
+  async function confirmReplace(): Promise<void> {
+    const message = [t('backup.import.replaceAsk'), syncing ? t('backup.import.replaceSynced') : ''].join(' ').trim();
+    const question = { title: t('backup.import.replaceTitle'), message, confirmLabel: t('backup.import.replaceAll') };
+    if (await ask({ ...question, destructive: true })) await take('replace');
+  }
+
+  return (
+    <Sheet
+      title={t('backup.import.found')}
+      onClose={() => !job.working && onClose()}
+      footer={
+        <Column grow>
+          <JobStatus job={job} />
+          <Split>
+            <Button
+              danger
+              look="tinted"
+              label={t('backup.import.replace')}
+              disabled={!!job.working}
+              onPress={confirmReplace}
+            />
+            <Button label={t('backup.import.merge')} disabled={!!job.working} onPress={() => take('merge')} />
+          </Split>
+        </Column>
+      }
+    >
+      <Text tone="muted">{t('backup.import.made', { when: momentOf(formats, createdAt), version: appVersion })}</Text>
+      {found.absent.length > 0 && <Banner tone="warning" message={missingFiles(t, found.absent)} />}
+      <Card>
+        <Column gap="xs">
+          {COUNTED.map((family) => (
+            <FigureLine
+              key={family}
+              testID={`found-${family}`}
+              label={t(`backup.families.${family}`)}
+              value={formats.number(data.records[family].length)}
+            />
+          ))}
+          <FigureLine
+            testID="found-media"
+            label={t('backup.families.media')}
+            value={formats.number(parts.flat().length)}
+          />
+        </Column>
+      </Card>
+      <Text type="small">{t('backup.import.mergeHint')}</Text>
+      <Text type="small">{t('backup.import.replaceHint')}</Text>
+    </Sheet>
+  );
+}
