@@ -1,6 +1,8 @@
 import type { Shop } from '@/lib/actions/backup/export';
 import * as tables from '@/lib/db/schema';
 import { readSettings, writeSettings } from '@/lib/db/settings';
+import { readSnapshot } from '@/lib/db/snapshot';
+import { mediaNamedBy } from '@/lib/domain/backup/snapshot';
 
 const DAY = '2027-01-05';
 const AT = Date.UTC(2027, 0, 5, 12);
@@ -136,8 +138,12 @@ export const SAMPLES: Record<string, any> = {
 export const add = ({ db }: Shop, family: string, values = {}): Promise<string> =>
   db.write((tx) => tx.put((tables as any)[family], { ...SAMPLES[family], ...values }));
 
-export const remove = ({ db }: Shop, family: string, id: string) =>
-  db.write((tx) => tx.remove((tables as any)[family], id));
+/** Also removes the files that the record leaves unused, as the app does. */
+export async function remove({ db, files }: Shop, family: string, id: string) {
+  await db.write((tx) => tx.remove((tables as any)[family], id));
+  const named = mediaNamedBy(await db.read(readSnapshot));
+  for (const { name } of await files.list()) if (!named.has(name)) await files.remove(name);
+}
 
 export const change = ({ db }: Shop, family: string, id: string, values: object) =>
   db.write((tx) => tx.update((tables as any)[family], id, values));
