@@ -5,9 +5,8 @@ import { densestFirst, fillBoard, type Item } from './knapsack';
 import type { Problem } from './problem';
 import type { Pricer } from './relaxation';
 import type { Sheet } from './sheet';
-import { P } from './tune';
 
-const NODES = P('nodes', 2000);
+const QUICK_NODES = 2000;
 const MOST_NODES = 30_000;
 
 export const boardOf = ({ kinds }: Problem, stock: number, pieces: number[]): Sheet => ({
@@ -20,7 +19,7 @@ export const boardOf = ({ kinds }: Problem, stock: number, pieces: number[]): Sh
 
 /** Finds the best board of each stock. Prices for the whole job also give a bound on its cost. */
 export function boardPricer(problem: Problem, best: Best): Pricer {
-  return function* (rest, { values, hurdles }, effort) {
+  return function* (rest, { values, hurdles }) {
     const items: Item[] = [];
     let need = 0;
     rest.kinds.forEach(({ qty, area }, kind) => {
@@ -33,7 +32,7 @@ export function boardPricer(problem: Problem, best: Best): Pricer {
     for (let stock = 0; stock < hurdles.length; stock++) {
       if (hurdles[stock] === Infinity) continue;
       const room = problem.stocks[stock].length;
-      let filling = fillBoard(items, room, hurdles[stock] + 1e-6, NODES);
+      let filling = fillBoard(items, room, hurdles[stock] + 1e-6, QUICK_NODES);
       if (filling.kinds.length === 0 && rest === problem)
         filling = fillBoard(items, room, hurdles[stock] + 1e-6, MOST_NODES);
       if (filling.kinds.length > 0) found.push(boardOf(problem, stock, filling.kinds));

@@ -7,15 +7,14 @@ import { type Pricer, relax } from './relaxation';
 import { costOf, type Sheet, without } from './sheet';
 import { complete } from './squeeze';
 import type { Task } from './task';
-import { P } from './tune';
 
-const DOUBT = P('doubt', 0.05),
-  TAIL = P('tail', 5),
-  TSTEPS = P('tsteps', 1500),
-  FIX = P('fix', 0.15),
-  DBG = P('dbg', 0),
-  SURE = P('sure', 0.999),
-  EFF = P('eff', 1);
+/** The last few sheets are left to ruin and recreate, which does them better. */
+const TAIL_SHEETS = 5;
+const TAIL_STEPS = 1500;
+/** The share of the sheets to commit to at a time, beside those used whole. */
+const STRIDE = 0.15;
+/** In sheets: how far too high the relaxation of a sheet job may be. */
+const DOUBT = 0.05;
 
 /** How many more times the rest of the job can use the whole sheet. */
 function copiesLeft({ kinds, stocks }: Problem, { stock, root }: Sheet): number {
@@ -28,35 +27,30 @@ function copiesLeft({ kinds, stocks }: Problem, { stock, root }: Sheet): number 
 export function* dive(problem: Problem, best: Best, pricer: Pricer, random: Random): Task {
   const paid = problem.stocks.filter(({ cost }) => cost > 0);
   let learnt: Sheet[] = [];
-  const t0 = performance.now();
   for (let round = 1; ; round++) {
     const fixed: Sheet[] = [];
     let rest = problem;
     let known = [...learnt, ...best.sheets];
-    let trace = '';
     let isHopeless = false;
     while (rest.partCount > 0) {
-      const { cost, mix, spare } = yield* relax(rest, known, pricer, EFF * Math.min(round, 8), random);
+      const { cost, mix, spare } = yield* relax(rest, known, pricer, Math.min(round, 8), random);
       known = [...mix.map(({ sheet }) => sheet), ...spare];
       if (rest === problem) learnt = known;
-      if (DBG)
-        trace += ` ${fixed.length}:${((cost + costOf(problem, fixed)) / problem.stocks[0].cost).toFixed(2)}@${(performance.now() - t0) | 0}`;
       const total = mix.reduce((sum, { amount }) => sum + amount, 0);
-      // The relaxation of a sheet job is an estimate that may be slightly high.
       const least = cheapestCover(
         paid,
         paid.map((stock) => stock.cost),
         cost - (problem.isLumber ? 0 : (DOUBT * cost) / total),
       );
       isHopeless = best.missing === 0 && costOf(problem, fixed) + least > best.cheaper;
-      if (mix.length === 0 || isHopeless || (total <= TAIL && fixed.length > 0)) break;
+      if (mix.length === 0 || isHopeless || (total <= TAIL_SHEETS && fixed.length > 0)) break;
       const ranked = mix
         .map((use) => ({ ...use, rank: use.amount * (round > 1 ? 1 + 0.3 * random() : 1) }))
         .sort((a, b) => b.rank - a.rank);
       const before = fixed.length;
       for (const { sheet, amount } of ranked) {
-        const wantsMore = fixed.length - before < FIX * total && (fixed.length === before || amount > 0.5);
-        const copies = Math.min(copiesLeft(rest, sheet), amount >= SURE ? Math.floor(amount + 0.001) : +wantsMore);
+        const wantsMore = fixed.length - before < STRIDE * total && (fixed.length === before || amount > 0.5);
+        const copies = Math.min(copiesLeft(rest, sheet), amount >= 0.999 ? Math.floor(amount + 0.001) : +wantsMore);
         if (copies === 0) continue;
         const cut = new Array<Sheet>(copies).fill(sheet);
         fixed.push(...cut);
@@ -64,8 +58,6 @@ export function* dive(problem: Problem, best: Best, pricer: Pricer, random: Rand
         yield;
       }
     }
-    if (!isHopeless) yield* complete(problem, best, random, fixed, TSTEPS * Math.min(round, 4));
-    if (DBG)
-      console.error(trace, '->', best.sheets.length, best.bound / problem.stocks[0].cost, (performance.now() - t0) | 0);
+    if (!isHopeless) yield* complete(problem, best, random, fixed, TAIL_STEPS * Math.min(round, 4));
   }
 }

@@ -11,7 +11,15 @@ type Space = {
   beside: Space | null;
   above: Space | null;
 };
-type OpenSheet = { stock: number; whole: Space; free: Space[]; longest: number; widest: number };
+/**
+ * Lets a part pass over sheets at a glance. Parts come widest first, so a space is asleep until they are narrow enough.
+ * `longest` is the longest space awake, and `wakesAt` the widest asleep.
+ */
+type Glance = { longest: number; wakesAt: number };
+type Started = Glance & { stock: number; whole: Space; free: Space[] };
+type Pile = Glance & { sheets: Started[] };
+
+const PILE_SIZE = 48;
 
 const spaceOf = (length: number, width: number, stage: number): Space => ({
   length,
@@ -34,7 +42,7 @@ function blockOf(space: Space): Block {
   return joinAll(isStack ? STACK : ROW, bands);
 }
 
-/** Free stock first, then the lowest cost by area; among equals the smallest piece that is in short supply. */
+/** Free stock first, then the lowest cost by area; among equals the smallest. */
 const openingOrder = (a: Stock, b: Stock): number =>
   Math.fround(a.cost / a.area) - Math.fround(b.cost / b.area) || a.area - b.area;
 
@@ -43,11 +51,10 @@ export function firstFit({ kinds, stocks, simpleOnly, smallest }: Problem): Shee
   const left = stocks.map(({ qty }) => qty);
   const byRate = stocks.map((_, index) => index).sort((a, b) => openingOrder(stocks[a], stocks[b]));
   const order = [...kinds].sort((a, b) => b.shapes[0].width - a.shapes[0].width || b.area - a.area);
-  const all: OpenSheet[] = [];
+  const piles: Pile[] = [];
   const { length: shortest, width: narrowest } = smallest;
 
-  function place(sheet: OpenSheet, { shapes }: Kind): boolean {
-    const { free } = sheet;
+  function place(free: Space[], { shapes }: Kind): boolean {
     for (let i = 0; i < free.length; i++) {
       const space = free[i];
       for (let s = 0; s < shapes.length; s++) {
@@ -60,35 +67,58 @@ export function firstFit({ kinds, stocks, simpleOnly, smallest }: Problem): Shee
         space.above = spaceOf(rip ? space.length : part.length, space.width - part.width, space.stage + +!rip);
         const rests = rip ? [space.beside, space.above] : [space.above, space.beside];
         free.splice(i, 1, ...rests.filter(({ length, width }) => length >= shortest && width >= narrowest));
-        sheet.longest = sheet.widest = 0;
-        for (let j = 0; j < free.length; j++) {
-          if (free[j].length > sheet.longest) sheet.longest = free[j].length;
-          if (free[j].width > sheet.widest) sheet.widest = free[j].width;
-        }
         return true;
       }
     }
     return false;
   }
 
-  function open({ shapes }: Kind): boolean {
-    const stock = byRate.find((index) => left[index] > 0 && shapes.some((shape) => fitsOn(shape, stocks[index])));
-    if (stock === undefined) return false;
-    left[stock]--;
-    const { length, width } = stocks[stock];
-    const whole = spaceOf(length, width, 1);
-    all.push({ stock, whole, free: [whole], longest: length, widest: width });
-    return true;
+  /** Places as many as the sheet takes, and returns how many are still to go. */
+  function fill(sheet: Started, kind: Kind, qty: number): number {
+    const { free } = sheet;
+    while (qty > 0 && place(free, kind)) qty--;
+    sheet.longest = sheet.wakesAt = 0;
+    for (let i = 0; i < free.length; i++) {
+      const { length, width } = free[i];
+      if (width >= kind.shapes[0].width) sheet.longest = Math.max(sheet.longest, length);
+      else sheet.wakesAt = Math.max(sheet.wakesAt, width);
+    }
+    return qty;
+  }
+
+  function fillPile(pile: Pile, kind: Kind, qty: number, length: number, width: number): number {
+    pile.longest = pile.wakesAt = 0;
+    for (let i = 0; i < pile.sheets.length; i++) {
+      const sheet = pile.sheets[i];
+      if (qty > 0 && (sheet.longest >= length || sheet.wakesAt >= width)) qty = fill(sheet, kind, qty);
+      if (sheet.longest > pile.longest) pile.longest = sheet.longest;
+      if (sheet.wakesAt > pile.wakesAt) pile.wakesAt = sheet.wakesAt;
+    }
+    return qty;
   }
 
   for (const kind of order) {
-    const { width } = kind.shapes[0];
-    const { length } = kind.shapes[kind.shapes.length - 1];
-    for (let placed = 0, at = 0; placed < kind.qty && (at < all.length || open(kind));) {
-      const sheet = all[at];
-      if (sheet.longest >= length && sheet.widest >= width && place(sheet, kind)) placed++;
-      else at++;
+    const { shapes } = kind;
+    const { width } = shapes[0];
+    const { length } = shapes[shapes.length - 1];
+    let { qty } = kind;
+    for (let i = 0; i < piles.length && qty > 0; i++) {
+      if (piles[i].longest >= length || piles[i].wakesAt >= width) qty = fillPile(piles[i], kind, qty, length, width);
+    }
+    while (qty > 0) {
+      const stock = byRate.find((index) => left[index] > 0 && shapes.some((shape) => fitsOn(shape, stocks[index])));
+      if (stock === undefined) break;
+      left[stock]--;
+      const whole = spaceOf(stocks[stock].length, stocks[stock].width, 1);
+      const sheet = { stock, whole, free: [whole], longest: 0, wakesAt: 0 };
+      qty = fill(sheet, kind, qty);
+      if ((piles[piles.length - 1]?.sheets.length ?? PILE_SIZE) === PILE_SIZE)
+        piles.push({ sheets: [], longest: 0, wakesAt: 0 });
+      const pile = piles[piles.length - 1];
+      pile.sheets.push(sheet);
+      pile.longest = Math.max(pile.longest, sheet.longest);
+      pile.wakesAt = Math.max(pile.wakesAt, sheet.wakesAt);
     }
   }
-  return all.map(({ stock, whole }) => ({ stock, root: blockOf(whole) }));
+  return piles.flatMap(({ sheets }) => sheets.map(({ stock, whole }) => ({ stock, root: blockOf(whole) })));
 }

@@ -4,7 +4,6 @@ import type { Random } from './random';
 import type { Sheet } from './sheet';
 import { type Column, EPSILON, Simplex } from './simplex';
 import type { Task } from './task';
-import { P } from './tune';
 
 /** What each kind of part is worth, and what a sheet of each stock must beat to be of use. */
 export type Prices = { values: number[]; hurdles: number[]; inUse: Sheet[] };
@@ -13,13 +12,14 @@ export type Pricer = (rest: Problem, prices: Prices, effort: number) => Task<She
 
 export type Relaxed = { cost: number; mix: { sheet: Sheet; amount: number }[]; spare: Sheet[]; prices: Prices };
 
-const EVERY = P('every', 10),
-  EG = P('eg', 0.002),
-  BOX = P('box', 1.3),
-  WIDEN = P('widen', 1.15),
-  POOL = P('pool', 2);
-/** Leaving parts out costs this many times the dearest stock's rate. */
-const SHORTAGE = 50;
+/** Going without a part first costs this many times its area's worth, and then more by steps. */
+const FIRST_SHORTAGE = 1.3;
+const SHORTAGE_STEP = 1.15;
+const PIVOTS_PER_PRICING = 10;
+/** The prices of sheets are estimates, so smaller gains than this are not chased. */
+const LEAST_SHEET_GAIN = 0.002;
+/** In the end it costs this many times the dearest stock's rate. */
+const LAST_SHORTAGE = 50;
 
 /** The sheet without the parts that the rest of the job no longer needs. */
 function clipped(sheet: Sheet, { kinds }: Problem, taken: number[]): Sheet {
@@ -52,8 +52,8 @@ export function* relax(rest: Problem, known: Sheet[], pricer: Pricer, effort: nu
   const stockRows = stocks.map(({ qty }) => (qty > 0 && qty < Infinity ? targets.push(-qty) - 1 : -1));
   targets.forEach((_, row) => slacks.push(slack(row, -1, 0)));
   // Going without a part starts cheap and gets dearer, which holds the prices near the parts' areas while they settle.
-  const shortages = wanted.map(({ area }, row) => slack(row, 1, BOX * lowRate * area));
-  const ceilings = wanted.map(({ area }) => SHORTAGE * highRate * area + 1);
+  const shortages = wanted.map(({ area }, row) => slack(row, 1, FIRST_SHORTAGE * lowRate * area));
+  const ceilings = wanted.map(({ area }) => LAST_SHORTAGE * highRate * area + 1);
   const lp = new Simplex([...shortages, ...slacks.slice(shortages.length)], targets);
   slacks.push(...shortages);
 
@@ -99,19 +99,23 @@ export function* relax(rest: Problem, known: Sheet[], pricer: Pricer, effort: nu
     };
   }
 
-  function widen(): boolean {
+  function raiseShortages(): boolean {
     const short = shortages.filter(
       (column, row) => column.cost < ceilings[row] && lp.amounts[lp.basis.indexOf(column)] > 1e-4,
     );
     for (const column of short)
-      lp.reprice(column, column.cost * WIDEN * (column.cost > 2 * highRate * wanted[column.rows[0]].area ? 1.5 : 1));
+      lp.reprice(
+        column,
+        column.cost * SHORTAGE_STEP * (column.cost > 2 * highRate * wanted[column.rows[0]].area ? 1.5 : 1),
+      );
     return short.length > 0;
   }
 
-  const leastGain = rest.isLumber ? EPSILON : EG;
-  const poolSize = POOL * targets.length + 20;
+  const leastGain = rest.isLumber ? EPSILON : LEAST_SHEET_GAIN;
+  const poolSize = 2 * targets.length + 20;
   for (let pivots = 0, sincePricing = -targets.length; pivots < 200 * targets.length; pivots++) {
-    let column = mostPromising(slacks, EPSILON) ?? (sincePricing++ < EVERY ? mostPromising(pool, leastGain) : null);
+    let column =
+      mostPromising(slacks, EPSILON) ?? (sincePricing++ < PIVOTS_PER_PRICING ? mostPromising(pool, leastGain) : null);
     if (!column) {
       sincePricing = 0;
       if (pool.length > 1.5 * poolSize) {
@@ -125,7 +129,7 @@ export function* relax(rest: Problem, known: Sheet[], pricer: Pricer, effort: nu
       pool.push(...fresh);
       column = mostPromising(fresh, EPSILON) ?? mostPromising(pool, leastGain);
     }
-    if (column ? !lp.enter(column) : !widen()) break;
+    if (column ? !lp.enter(column) : !raiseShortages()) break;
     yield;
   }
   const mix = lp.basis.flatMap(({ sheet }, i) =>

@@ -1,18 +1,22 @@
 import type { Problem } from './problem';
 import type { Random } from './random';
 import type { Task } from './task';
-import { P } from './tune';
 import type { Workbench } from './workbench';
 
-const RUINS = P('ruins', 5),
-  NOISE = P('noise', 0.35);
-const HEAT = P('heat', 0.015),
-  ROOM = P('room', 0.3),
-  GROW = P('grow', 0.0003),
-  DECAY = P('decay', 0.85),
-  POW = P('pow', 1.1),
-  PERIOD = P('period', 500),
-  HOPE = P('hope', 0.1);
+const MOST_BITES = 7;
+/** How far the order of placing strays from most valuable first. */
+const NOISE = 0.35;
+/** A large part is worth a little more than its area, being harder to place. */
+const SIZE_POWER = 1.1;
+/** A loose part's value grows by this share each step, and what was gained fades now and then. */
+const GROWTH = 0.0003;
+const FADE = 0.85;
+const FADE_EVERY = 500;
+/** The usual worsening that is let through, in mean part areas. */
+const HEAT = 0.015;
+const ROOM_WORTH = 1;
+/** A step that falls short by more mean part areas than this is given up, whatever room it would make. */
+const BEYOND_HOPE = 0.1;
 /** One step tries no more of the loose parts than this. */
 const MOST_TRIED = 50;
 
@@ -33,7 +37,7 @@ export class Repacker {
     private readonly random: Random,
   ) {
     const meanArea = (this.meanArea = problem.partArea / problem.partCount);
-    this.base = problem.kinds.map(({ area }) => meanArea * (area / meanArea) ** POW);
+    this.base = problem.kinds.map(({ area }) => meanArea * (area / meanArea) ** SIZE_POWER);
     this.values = this.base.slice();
   }
 
@@ -60,17 +64,17 @@ export class Repacker {
     let allowed = -HEAT * this.meanArea * Math.log(1 - random());
     for (let i = 0; i < parts.length; i++) {
       const kind = parts[i];
-      if (i === 0 || kind !== parts[i - 1]) values[kind] += GROW * base[kind];
+      if (i === 0 || kind !== parts[i - 1]) values[kind] += GROWTH * base[kind];
       allowed += values[kind];
     }
-    if (++this.steps % PERIOD === 0) {
-      for (let k = 0; k < values.length; k++) values[k] = base[k] + (values[k] - base[k]) * DECAY;
+    if (++this.steps % FADE_EVERY === 0) {
+      for (let k = 0; k < values.length; k++) values[k] = base[k] + (values[k] - base[k]) * FADE;
     }
 
     const before = bench.sheets;
     const roomBefore = this.room();
-    bench.ruin(1 + ((random() * RUINS) | 0), parts);
-    const out = yield* bench.putAll(parts, values, NOISE, allowed + HOPE * this.meanArea);
+    bench.ruin(1 + ((random() * MOST_BITES) | 0), parts);
+    const out = yield* bench.putAll(parts, values, NOISE, allowed + BEYOND_HOPE * this.meanArea);
     let lost = 0;
     for (let i = 0; out && i < out.length; i++) lost += values[out[i]];
     if (!out || (lost > 0 && lost - this.room() > allowed - roomBefore)) bench.sheets = before;
@@ -84,6 +88,6 @@ export class Repacker {
     const { sheets } = this.bench;
     let sum = 0;
     for (let i = 0; i < sheets.length; i++) sum += sheets[i].largest * sheets[i].largest;
-    return (ROOM * sum) / this.problem.largestStock;
+    return (ROOM_WORTH * sum) / this.problem.largestStock;
   }
 }

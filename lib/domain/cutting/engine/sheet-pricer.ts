@@ -1,19 +1,20 @@
-import { type Block, EMPTY, kindsIn, replaceAt, ROW } from './block';
-import type { Problem } from './problem';
+import { type Block, EMPTY, kindsIn, replaceAt } from './block';
+import { fitsOn, type Problem } from './problem';
 import type { Random } from './random';
 import type { Pricer } from './relaxation';
 import type { Sheet } from './sheet';
-import { surveyor, withPart } from './spaces';
+import { pocketBeside, surveyor, withPart } from './spaces';
 import type { Task } from './task';
-import { P } from './tune';
 
-const TRIES = P('tries', 30),
-  CHAIN = P('chain', 8),
-  RHO = P('rho', 0.5),
-  JIT = P('jit', 0.08),
-  POCKET = P('pocket', 0.7),
-  MINT = P('mint', 4),
-  GAIN = P('gain', 0.002);
+/** Sheets tried for each unit of effort before giving up, and once one has been found. */
+const TRIES = 30;
+const TRIES_ONCE_FOUND = 4;
+/** A sheet is left after this many refills without a gain. */
+const PATIENCE = 8;
+/** A smaller gain is not worth a pivot. */
+const LEAST_GAIN = 0.002;
+const BLINK = 0.08;
+const POCKET_WEIGHT = 0.7;
 /** From this many blocks on a sheet, each new part is slow enough to pause after. */
 const CROWDED = 60;
 
@@ -23,6 +24,7 @@ export function sheetPricer(problem: Problem, random: Random): Pricer {
   const survey = surveyor(problem);
   const byWidth = problem.kinds.flatMap(({ shapes }) => shapes).sort((a, b) => a.width - b.width);
 
+  /** Gives random spaces the part that gains most, when area is charged at `rate`. */
   function* refill(
     stock: number,
     root: Block,
@@ -35,8 +37,7 @@ export function sheetPricer(problem: Problem, random: Random): Pricer {
     while (spaces.length > 0) {
       const at = (random() * spaces.length) | 0;
       const space = spaces[at];
-      const { length: roomLength, width: roomWidth, neighbour, isSnug } = space;
-      const isRow = space.axis === ROW;
+      const { length: roomLength, width: roomWidth, isSnug } = space;
       let bestShape = EMPTY;
       let bestGain = -Infinity;
       for (let i = 0, end = shapes.length; i < end; i++) {
@@ -47,14 +48,9 @@ export function sheetPricer(problem: Problem, random: Random): Pricer {
         let spent = shape.area;
         if (roomLength - length < smallest.length) spent += (roomLength - length) * width;
         if (roomWidth - width < smallest.width) spent += (roomWidth - width) * length;
-        else {
-          const step = isRow ? neighbour.width - width : neighbour.length - length;
-          spent +=
-            POCKET *
-            (step >= 0 ? step * (isRow ? length : width) : -step * (isRow ? neighbour.length : neighbour.width));
-        }
+        else spent += POCKET_WEIGHT * pocketBeside(space, length, width);
         const gain = values[kind] - rate * spent;
-        if (gain <= bestGain || (bestShape !== EMPTY && random() < JIT)) continue;
+        if (gain <= bestGain || (bestShape !== EMPTY && random() < BLINK)) continue;
         bestGain = gain;
         bestShape = shape;
       }
@@ -74,17 +70,15 @@ export function sheetPricer(problem: Problem, random: Random): Pricer {
   return function* ({ kinds }, { values, hurdles, inUse }, effort) {
     const shapes = byWidth.filter(({ kind }) => values[kind] > 0);
     const quantities = kinds.map(({ qty }) => qty);
+    const worthOf = (root: Block): number => kindsIn(root).reduce((sum, kind) => sum + values[kind], 0);
     const found: Sheet[] = [];
-    for (let tries = 0; tries < (found.length > 0 ? MINT : TRIES * effort); tries++) {
+    for (let tries = 0; tries < (found.length > 0 ? TRIES_ONCE_FOUND : TRIES * effort); tries++) {
       const start = inUse[(random() * (inUse.length + 1)) | 0];
-      let stock = start && random() < 0.8 ? start.stock : (random() * stocks.length) | 0;
+      const stock = start && random() < 0.8 ? start.stock : (random() * stocks.length) | 0;
       if (hurdles[stock] === Infinity) continue;
-      let root =
-        start && start.root.length <= stocks[stock].length && start.root.width <= stocks[stock].width
-          ? start.root
-          : EMPTY;
-      let worth = 0;
-      for (let link = 0; link < CHAIN; link++) {
+      let root = start && fitsOn(start.root, stocks[stock]) ? start.root : EMPTY;
+      let worth = worthOf(root);
+      for (let idle = 0; idle < PATIENCE; idle++) {
         let next = root;
         for (let ruins = 1 + ((random() * 2) | 0); ruins > 0 && next !== EMPTY; ruins--) {
           next = replaceAt(next, (random() * next.size) | 0, EMPTY);
@@ -92,17 +86,14 @@ export function sheetPricer(problem: Problem, random: Random): Pricer {
         const left = quantities.slice();
         const kept = kindsIn(next);
         for (let i = 0; i < kept.length; i++) left[kept[i]]--;
-        const rate = ((RHO + (1 - RHO) * random()) * hurdles[stock]) / stocks[stock].area;
+        const rate = ((0.5 + 0.5 * random()) * hurdles[stock]) / stocks[stock].area;
         next = yield* refill(stock, next, shapes, values, left, rate);
-        const inside = kindsIn(next);
-        let sum = 0;
-        for (let i = 0; i < inside.length; i++) sum += values[inside[i]];
-        if (link === 0 && root !== EMPTY) for (const kind of kindsIn(root)) worth += values[kind];
-        if (sum > worth + 1e-9) link = 0;
+        const sum = worthOf(next);
+        if (sum > worth + 1e-9) idle = 0;
         if (sum >= worth - 1e-9) [root, worth] = [next, sum];
         yield;
       }
-      if (worth > hurdles[stock] * (1 + GAIN) + 1e-6) found.push({ stock, root });
+      if (worth > hurdles[stock] * (1 + LEAST_GAIN) + 1e-6) found.push({ stock, root });
     }
     return found;
   };

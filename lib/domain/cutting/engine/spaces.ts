@@ -27,6 +27,13 @@ export type Survey = (stock: number, root: Block, staysSimple: boolean) => OpenS
 export const withPart = (root: Block, space: Space, part: Block): Block =>
   replaceAt(root, space.place, join(space.axis, space.neighbour, part));
 
+/** The area shut in where a part and its neighbour differ in size. */
+export function pocketBeside({ axis, neighbour }: Space, length: number, width: number): number {
+  const step = axis === ROW ? neighbour.width - width : neighbour.length - length;
+  if (step >= 0) return step * (axis === ROW ? length : width);
+  return -step * (axis === ROW ? neighbour.length : neighbour.width);
+}
+
 export function surveyor({ stocks, smallest }: Problem): Survey {
   const { length: shortest, width: narrowest, area: leastArea } = smallest;
   let sheet: OpenSheet;

@@ -6,12 +6,12 @@ import type { Random } from './random';
 import { Repacker } from './repack';
 import { emptiest, leftOut, costOf, type Sheet, without } from './sheet';
 import type { Task } from './task';
-import { P } from './tune';
 import { Workbench } from './workbench';
 
 const ROUND = 200;
-const PATIENCE = P('patience', 1000),
-  MPATIENCE = P('mpatience', 10);
+/** Steps for each part before a try is given up. With a choice of stock, short tries find the right mix sooner. */
+const PATIENCE = 1000;
+const PATIENCE_WITH_CHOICE = 40;
 
 /** Takes a sheet out of the best plan and works its parts into the others, for as long as that plan stands. */
 function* dropOne(problem: Problem, best: Best, random: Random, victim: number, steps: number): Task {
@@ -65,10 +65,9 @@ export function* squeeze(problem: Problem, best: Best, random: Random): Task {
   const { stocks, partCount } = problem;
   for (let round = 1; ; round++) {
     if (best.missing > 0) yield* placeMore(problem, best, random, ROUND * round);
-    // With a choice of stock, many short tries find the right mix sooner than one long try.
     const hasChoice = stocks.length > 1 || best.missing > 0;
     const victim = hasChoice && random() < 0.5 ? (random() * best.sheets.length) | 0 : emptiest(problem, best.sheets);
-    const steps = hasChoice ? MPATIENCE * (partCount + round) : PATIENCE * partCount;
+    const steps = hasChoice ? PATIENCE_WITH_CHOICE * (partCount + round) : PATIENCE * partCount;
     if (stocks[best.sheets[victim].stock].cost > 0) yield* dropOne(problem, best, random, victim, steps);
     yield;
   }

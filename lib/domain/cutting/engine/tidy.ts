@@ -5,13 +5,13 @@ import type { Random } from './random';
 import { Repacker } from './repack';
 import { emptiest, type Sheet } from './sheet';
 import type { Task } from './task';
-import { P } from './tune';
 import { Workbench } from './workbench';
 
 const FIRST_STEPS = 100;
 /** Tidying ends at the first round of at least this many steps that brings nothing. */
 const ENOUGH_STEPS = 800;
-const WOBBLE = P('wobble', 0.002);
+/** The loss of offcut, in sheets, that polishing lets through at first. */
+const WOBBLE = 0.002;
 
 /** Improves the best plan at the same cost: simple cuts first, then large offcuts and few cuts. */
 export function* tidy(problem: Problem, best: Best, random: Random): Task {

@@ -1,18 +1,18 @@
-import { type Block, blockAt, EMPTY, isSimple, kindsIn, replaceAt, ROW } from './block';
+import { type Block, blockAt, EMPTY, isSimple, kindsIn, replaceAt } from './block';
 import { fitsOn, type Problem } from './problem';
 import type { Random } from './random';
 import type { Sheet } from './sheet';
-import { type OpenSheet, type Space, type Survey, surveyor, withPart } from './spaces';
+import { type OpenSheet, pocketBeside, type Space, type Survey, surveyor, withPart } from './spaces';
 import type { Task } from './task';
-import { P } from './tune';
 
-const BLINK = P('blink', 0.15),
-  SAME = P('same', 0.3),
-  WHOLE = P('whole', 0.015),
-  RESTOCK = P('restock', 0.2);
-const A = P('a', 0.8),
-  B = P('b', 1),
-  C = P('c', 0.2);
+// Chances: of overlooking a better place; that a bite is from the last one's sheet, clears a sheet, or changes its stock.
+const BLINK = 0.15;
+const SAME_SHEET = 0.35;
+const WHOLE_SHEET = 0.015;
+const RESTOCK = 0.2;
+// What counts against a place, beside the thinner of the two gaps that the part leaves.
+const POCKET_WEIGHT = 0.8;
+const SPACE_WEIGHT = 0.2;
 /** The most blocks that one bite takes from a sheet. */
 const LARGEST_BITE = 120;
 /** The sheets and blocks looked at between two pauses. */
@@ -52,7 +52,7 @@ export class Workbench {
     for (; bites > 0 && sheets.length > 0; bites--) {
       if (index < 0 || index >= sheets.length) index = (random() * sheets.length) | 0;
       const { stock, root, staysSimple } = sheets[index];
-      let place = random() < WHOLE ? 0 : (random() * root.size) | 0;
+      let place = random() < WHOLE_SHEET ? 0 : (random() * root.size) | 0;
       let bite = blockAt(root, place);
       for (; bite.size > LARGEST_BITE; bite = bite.head) place++;
       kindsIn(bite, loose);
@@ -62,7 +62,7 @@ export class Workbench {
         const moves = this.problem.stocks.length > 1 && random() < RESTOCK;
         sheets[index] = this.survey(moves ? this.pickStock([rest], stock) : stock, rest, staysSimple);
       }
-      if (random() > SAME) index = -1;
+      if (random() > SAME_SHEET) index = -1;
     }
   }
 
@@ -105,14 +105,12 @@ export class Workbench {
         for (let j = 0, end = spaces.length; j < end; j++) {
           const space = spaces[j];
           if (length > space.length || width > space.width || (space.isSnug && length !== space.length)) continue;
-          const { neighbour } = space;
-          const isRow = space.axis === ROW;
-          const step = isRow ? neighbour.width - width : neighbour.length - length;
-          const pocket =
-            step >= 0 ? step * (isRow ? length : width) : -step * (isRow ? neighbour.length : neighbour.width);
           const atEnd = (space.length - length) * width;
           const atSide = (space.width - width) * length;
-          const loss = A * pocket + B * (atEnd < atSide ? atEnd : atSide) + C * space.length * space.width;
+          const loss =
+            POCKET_WEIGHT * pocketBeside(space, length, width) +
+            (atEnd < atSide ? atEnd : atSide) +
+            SPACE_WEIGHT * space.length * space.width;
           if (loss >= bestLoss || (bestSpace !== null && random() < BLINK)) continue;
           bestLoss = loss;
           bestSheet = i;
@@ -130,11 +128,11 @@ export class Workbench {
   }
 
   private open(shapes: Block[]): boolean {
-    if (this.problem.stocks.length === 1 && (this.sheets.length + 1) * this.problem.stocks[0].cost > this.budget)
-      return false;
+    const { stocks } = this.problem;
+    if (stocks.length === 1 && (this.sheets.length + 1) * stocks[0].cost > this.budget) return false;
     const stock = this.pickStock(shapes, -1);
     if (stock < 0) return false;
-    const fitting = shapes.filter((shape) => fitsOn(shape, this.problem.stocks[stock]));
+    const fitting = shapes.filter((shape) => fitsOn(shape, stocks[stock]));
     this.sheets.push(this.survey(stock, fitting[(this.random() * fitting.length) | 0], this.keepsSimple));
     return true;
   }
