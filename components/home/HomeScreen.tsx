@@ -9,6 +9,7 @@ import { useOpenProjects } from '@/context/projects';
 import { useSetting } from '@/context/settings';
 import { useFormats, useText } from '@/context/text';
 
+import { BackupReminder } from '../backup/BackupReminder';
 import { Button } from '../Button';
 import { Section } from '../Card';
 import { EntryCard } from '../journal/EntryCard';
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
         <>
           <RunningTimer />
           <Attention owed={owed} lowStock={lowStock} />
+          <BackupReminder />
           {projects.length === 0 && entries.length === 0 && <FirstSteps />}
           {projects.length > 0 && (
             <Section title={t('home.activeBuilds')} action={seeAll('/business?segment=projects')}>
