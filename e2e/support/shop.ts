@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import type { ShopIds, ShopSize } from '../../scripts/shop';
+import { packShop, type PackedShop } from '../../scripts/shop/pack';
+import { open, tap } from './app';
+import { acceptBackup } from './backup';
+
+export async function pickShop(page: Page, { zip }: PackedShop) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Import')]);
+  await chooser.setFiles({ name: 'shop.zip', mimeType: 'application/zip', buffer: zip });
+}
+
+/** Brings a sample shop in through the import screen, and ends on Home. */
+export async function loadShop(page: Page, size: ShopSize = 'small'): Promise<ShopIds> {
+  const shop = await packShop(size);
+  await open(page, '/preferences/backup');
+  await pickShop(page, shop);
+  await acceptBackup(page);
+  await open(page);
+  return shop.ids;
+}
