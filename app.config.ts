@@ -5,7 +5,9 @@ import prompts from './lib/i18n/permission-prompts.json';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.woodshop.business';
-const { ICLOUD_CONTAINER, GOOGLE_IOS_CLIENT_ID, GOOGLE_ANDROID_CLIENT_ID } = process.env;
+const ICLOUD_CONTAINER = process.env.ICLOUD_CONTAINER;
+const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
+const GOOGLE_ANDROID_CLIENT_ID = process.env.GOOGLE_ANDROID_CLIENT_ID;
 const GROUND = { light: '#F0F4F8', dark: '#0B1120' };
 
 const cameraPermission = prompts.en.NSCameraUsageDescription;

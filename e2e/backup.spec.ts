@@ -1,6 +1,19 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { button, checkScreen, choose, expect, field, fill, front, open, openTab, restart, tap, test } from './support/app';
+import {
+  button,
+  checkScreen,
+  choose,
+  expect,
+  field,
+  fill,
+  front,
+  open,
+  openTab,
+  restart,
+  tap,
+  test,
+} from './support/app';
 import { acceptBackup, eraseAll, exportBackup, importBackup, pickBackup } from './support/backup';
 import { recordMemo, storedFiles, takePhoto } from './support/journal';
 
@@ -46,7 +59,13 @@ test('a ZIP brings an entry, its photo and its memo back to a wiped app @check-1
   await tap(page, 'Back');
   await openTab(page, 'Journal');
   await tap(page, /^Walnut top/);
-  await expect.poll(() => front(page).locator('img').evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() =>
+      front(page)
+        .locator('img')
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
   await tap(page, 'Play memo');
   await expect(button(page, 'Stop playing')).toBeVisible();
   expect(await storedFiles(page)).toEqual(files);
@@ -54,13 +73,13 @@ test('a ZIP brings an entry, its photo and its memo back to a wiped app @check-1
 
 test('a bad file is refused, and Replace is taken back from its safety copy', async ({ page }, info) => {
   await open(page, '/settings');
-  await choose(page, 'Dark');
+  await choose(page, /^Dark/);
   await tap(page, /^Backup/);
   await expect(front(page)).toContainText('not set up for iCloud or Google Drive');
   const empty = await exportBackup(page, 'JSON');
   expect(JSON.parse(readFileSync(empty, 'utf8'))).toMatchObject({ version: 1, appVersion: '1.0.0', theme: 'dark' });
   await tap(page, 'Back');
-  await choose(page, 'System');
+  await choose(page, /^System/);
   await tap(page, /^Backup/);
 
   writeFileSync(info.outputPath('cut.zip'), readFileSync(SAMPLE).subarray(0, 900));

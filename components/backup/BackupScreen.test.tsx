@@ -5,7 +5,7 @@ import { folderTarget } from '@/test/backup';
 import { launch } from '@/test/phone-app';
 
 jest.mock('@/lib/platform/files', () => {
-  const { memoryFiles } = require('@/test/database');
+  const { memoryFiles } = jest.requireActual('@/test/database');
   return { mediaFiles: memoryFiles(), safetyFiles: memoryFiles() };
 });
 jest.mock('@/lib/platform/cloud', () => ({
