@@ -27,7 +27,7 @@ export function methodsFor(problem: Problem, best: Best, random: Random): Method
   add(raiseBound(problem, best), 2);
   if (isLumber) {
     if (partCount <= MOST_PARTS_ENUMERATED) add(tryAllBoards(problem, best), 1);
-    if (canRelax) add(dive(problem, best, boardPricer(problem, best), random), 1);
+    if (canRelax) add(dive(problem, best, boardPricer(problem, best), random), 2.5);
     add(refillBoards(problem, best, random), hasChoice ? 0.2 : 1);
     add(squeeze(problem, best, random), hasChoice ? 1 : 0.1);
   } else {

@@ -13,7 +13,7 @@ export type Pricer = (rest: Problem, prices: Prices, effort: number) => Task<She
 export type Relaxed = { cost: number; mix: { sheet: Sheet; amount: number }[]; spare: Sheet[]; prices: Prices };
 
 /** Going without a part first costs this many times its area's worth, and then more by steps. */
-const FIRST_SHORTAGE = 1.3;
+const FIRST_SHORTAGE = { sheet: 1.3, lumber: 1.001 };
 const SHORTAGE_STEP = 1.15;
 const PIVOTS_PER_PRICING = 10;
 /** The prices of sheets are estimates, so smaller gains than this are not chased. */
@@ -52,7 +52,8 @@ export function* relax(rest: Problem, known: Sheet[], pricer: Pricer, effort: nu
   const stockRows = stocks.map(({ qty }) => (qty > 0 && qty < Infinity ? targets.push(-qty) - 1 : -1));
   targets.forEach((_, row) => slacks.push(slack(row, -1, 0)));
   // Going without a part starts cheap and gets dearer, which holds the prices near the parts' areas while they settle.
-  const shortages = wanted.map(({ area }, row) => slack(row, 1, FIRST_SHORTAGE * lowRate * area));
+  const firstRate = lowRate * FIRST_SHORTAGE[rest.isLumber ? 'lumber' : 'sheet'];
+  const shortages = wanted.map(({ area }, row) => slack(row, 1, firstRate * area));
   const ceilings = wanted.map(({ area }) => LAST_SHORTAGE * highRate * area + 1);
   const lp = new Simplex([...shortages, ...slacks.slice(shortages.length)], targets);
   slacks.push(...shortages);
