@@ -53,7 +53,7 @@ export function FoundSheet({ found, onClose }: { found: Inspected; onClose(): vo
       title={t('backup.import.found')}
       onClose={() => !job.working && onClose()}
       footer={
-        <Column grow>
+        <Column>
           <JobStatus job={job} />
           <Split>
             <Button
