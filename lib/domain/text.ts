@@ -18,9 +18,9 @@ export function matchesSearch(text: string, search: string): boolean {
 // At four bytes a character this stays under the 255 bytes that file systems allow.
 const MAX_NAME_CHARACTERS = 60;
 
-/** A name that every file system takes, made from a user's text. */
+/** A name that every file system takes, made from a user's text. Android reads it as a URI, which bars [ ] and ^. */
 export function safeFileName(text: string, extension: string): string {
-  const cleaned = text.replace(/[\u0000-\u001f\u007f\u202a-\u202e<>:"/\\|?*%#]/g, ' ').replace(/\s+/g, ' ');
+  const cleaned = text.replace(/[\u0000-\u001f\u007f\u202a-\u202e<>:"/\\|?*%#[\]^]/g, ' ').replace(/\s+/g, ' ');
   const stem = Array.from(cleaned.replace(/^[. ]+/, ''))
     .slice(0, MAX_NAME_CHARACTERS)
     .join('')
