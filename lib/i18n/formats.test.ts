@@ -23,3 +23,10 @@ test('numbers and dates follow the region, not the language', () => {
   ]);
   expect([us.number('1.845', 2), us.percent('15'), us.date('2027-03-01')]).toEqual(['1.85', '15%', '03/01/2027']);
 });
+
+test('money has one figure where the phone insists on digits of another script', () => {
+  const { NumberFormat } = Intl;
+  const spy = jest.spyOn(Intl, 'NumberFormat').mockImplementation((_, options) => new NumberFormat('mr-IN', options));
+  expect(createFormats({ ...US_REGION, locale: 'mr-IN' }, choices).money(12550, 'INR')).toBe('₹125.50');
+  spy.mockRestore();
+});

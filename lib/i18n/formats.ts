@@ -27,6 +27,8 @@ export type Formats = {
 };
 
 const MOST_PLACES = 12;
+// Of any script, since on iOS Hermes drops the numbering system that a locale asks for.
+const DIGITS = /\p{Nd}(?:.*\p{Nd})?/u;
 const plainSpaces = (text: string): string => text.replace(/\u202f/g, '\u00a0');
 
 function remembered<T>(make: (key: string) => T): (key: string) => T {
@@ -45,7 +47,7 @@ export function createFormats(region: Region, { language, units, precision, inch
 
   const affixes = remembered((currency) => {
     const options: Intl.NumberFormatOptions = currency ? { style: 'currency', currency } : { style: 'percent' };
-    const [before, after = ''] = plainSpaces(new Intl.NumberFormat(locale, options).format(0)).split(/\d(?:.*\d)?/);
+    const [before, after = ''] = plainSpaces(new Intl.NumberFormat(locale, options).format(0)).split(DIGITS);
     return { before, after };
   });
   const clock = remembered((kind) =>
