@@ -18,9 +18,12 @@ export type KeptMemo = { fileName: string; durationSec: number };
 const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
 const EXTENSION = Platform.OS === 'web' ? 'webm' : 'm4a';
 
-/** iOS plays through the earpiece while recording is allowed, and by default not at all when silenced. */
+/**
+ * By default iOS plays nothing when silenced. Only without mixing does it reset the audio mode, which the decibel meter
+ * leaves at a quiet one.
+ */
 const setRecording = (allowsRecording: boolean): Promise<void> =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
 
 export const mayRecord = async (): Promise<boolean> => (await requestRecordingPermissionsAsync()).granted;
 

@@ -9,8 +9,9 @@ import { shareFile } from './share';
 // Android takes its margins from the page's CSS; iOS needs them here.
 const margins = { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS };
 
+// Without a text zoom, Android scales the page's text by the phone's font size.
 const renderPdf = async ({ markup, paper }: PrintPage): Promise<string> =>
-  (await printToFileAsync({ html: markup, margins, ...PAPER_POINTS[paper] })).uri;
+  (await printToFileAsync({ html: markup, margins, textZoom: 100, ...PAPER_POINTS[paper] })).uri;
 
 export async function print(page: PrintPage): Promise<void> {
   await printAsync({ uri: await renderPdf(page) }).catch((error: { code?: string }) => {
