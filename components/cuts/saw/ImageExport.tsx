@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { reportError } from '@/context/notices';
@@ -18,6 +18,8 @@ const [WIDTH, MARGIN, LINE] = [1000, 24, 24];
 const MOST_LINES = 60;
 // The native view has to be laid out before it can be captured.
 const SETTLE_MS = 120;
+// A phone draws at its screen's density, and Android crashes on a bitmap past 100 MB. This gives 2,000 pixels at most.
+const SCALE = Platform.OS === 'web' ? 1 : Math.min(1, 2 / PixelRatio.get());
 
 // In a browser the library turns " into ', which would make feet of inches.
 const withPrimes = (text: string): string => text.replace(/"/g, '″');
@@ -57,7 +59,7 @@ export function ImageExport({ view, name, words, onDone }: Props): ReactNode {
 
   return (
     <View aria-hidden style={{ position: 'absolute', width: WIDTH, opacity: 0, pointerEvents: 'none' }}>
-      <Svg ref={svg} width={WIDTH} height={height}>
+      <Svg ref={svg} width={WIDTH * SCALE} height={height * SCALE} viewBox={`0 0 ${WIDTH} ${height}`}>
         <Rect width={WIDTH} height={height} fill={PRINT_INKS.paper} />
         {line(title, MARGIN + 12, 22)}
         {line(words.layoutDetail(view), MARGIN + 12 + LINE)}
