@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Hue } from '@/constants/palette';
 import { SPACE } from '@/constants/tokens';
@@ -63,13 +63,16 @@ export function RowBody({
   );
 }
 
+// On a phone a label stands in for all that a button holds. Without one, a screen reader reads the badges too.
+const READ_WHOLE = Platform.OS !== 'web' && { 'aria-label': undefined };
+
 export function ListRow({ onPress, actions, card, testID, ...content }: Props): ReactNode {
   const cardStyle = useCardStyle();
   const label = [content.title, content.detail, content.value].filter(Boolean).join(', ');
   return (
     <Row gap="none" testID={testID} style={card && cardStyle}>
       {onPress ? (
-        <Touch label={label} onPress={onPress} style={[rowStyle, styles.fill]}>
+        <Touch label={label} {...(!!content.children && READ_WHOLE)} onPress={onPress} style={[rowStyle, styles.fill]}>
           <RowBody {...content} />
           {!actions && <Icon name="chevron-forward" size={18} tone="muted" />}
         </Touch>

@@ -23,7 +23,7 @@ export function WasteField(field: Omit<EntryFieldProps, 'label'>): ReactNode {
         <NumberField {...field} label={t('common.waste')} suffix="%" most="500" places={2} />
       </Column>
       <Slider
-        aria-label={t('common.wasteSlider')}
+        accessibilityLabel={t('common.wasteSlider')}
         aria-valuemin={0}
         aria-valuemax={SLIDER_END}
         aria-valuenow={position}

@@ -26,7 +26,7 @@ export function PrecisionSheet({ onClose }: { onClose(): void }): ReactNode {
         {t('fraction.precision.hint')}
       </Text>
       <Slider
-        aria-label={t('fraction.precision.title')}
+        accessibilityLabel={t('fraction.precision.title')}
         aria-valuemin={0}
         aria-valuemax={STEPS.length - 1}
         aria-valuenow={position}
