@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { IconName } from '@/constants/tools';
+import { sheetGone } from '@/lib/platform/modals';
 
 import { RowGroup } from './Card';
 import { ListRow } from './ListRow';
@@ -13,8 +14,7 @@ type Props = { title: string; items: (MenuItem | false | null)[]; onClose(): voi
 export function MenuSheet({ title, items, onClose }: Props): ReactNode {
   async function choose(item: MenuItem): Promise<void> {
     onClose();
-    // iOS takes a share sheet or picker away with the modal that it was opened over.
-    await new Promise((resume) => setTimeout(resume, 80));
+    await sheetGone();
     await item.onPress();
   }
   return (

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { Refusal } from '@/lib/domain/refusal';
 import { explain } from '@/lib/i18n/text';
+import { sheetGone } from '@/lib/platform/modals';
 
 import { feel } from './feel';
 
@@ -47,7 +48,7 @@ export const ask = (question: Question): Promise<boolean> =>
     notices.question?.answer(false);
     const answer = (yes: boolean): void => {
       publish({ question: null });
-      resolve(yes);
+      resolve(sheetGone().then(() => yes));
     };
     publish({ question: { ...question, answer } });
   });

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { useText } from '@/context/text';
 import { matchesSearch } from '@/lib/domain/text';
+import { sheetGone } from '@/lib/platform/modals';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -37,8 +38,9 @@ export function ChoiceSheet({ title, choices, value, noneLabel, create, onChoose
       search ? choices?.filter(({ label, detail }) => matchesSearch(`${label} ${detail ?? ''}`, search)) : choices,
     [choices, search],
   );
-  const closing = (act: () => unknown) => (): unknown => {
+  const closing = (act: () => unknown) => async (): Promise<unknown> => {
     onClose();
+    await sheetGone();
     return act();
   };
   return (
