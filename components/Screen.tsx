@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Hue } from '@/constants/palette';
@@ -9,7 +9,8 @@ import { Tinted, useTheme } from '@/context/theme';
 
 import { FieldScope } from './fields/FieldScope';
 import { SizeKeys } from './fields/SizeKeys';
-import { frameStyles, KEYBOARD_SCROLL } from './frame/frame-styles';
+import { FieldScroll } from './frame/FieldScroll';
+import { frameStyles } from './frame/frame-styles';
 import { Header, type HeaderProps } from './frame/Header';
 
 export type ScreenProps = HeaderProps & {
@@ -40,9 +41,7 @@ function Frame({ scroll = true, footer, children, ...header }: ScreenProps): Rea
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <FieldScope>
           {scroll ? (
-            <ScrollView {...KEYBOARD_SCROLL} contentContainerStyle={frameStyles.content}>
-              {children}
-            </ScrollView>
+            <FieldScroll contentContainerStyle={frameStyles.content}>{children}</FieldScroll>
           ) : (
             <View style={[styles.fill, frameStyles.centred]}>{children}</View>
           )}

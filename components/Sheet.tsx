@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 
 import { FieldScope } from './fields/FieldScope';
 import { SizeKeys } from './fields/SizeKeys';
-import { frameStyles, KEYBOARD_SCROLL } from './frame/frame-styles';
+import { FieldScroll } from './frame/FieldScroll';
+import { frameStyles } from './frame/frame-styles';
 import { Notices } from './frame/Notices';
 import { SheetFrame } from './frame/SheetFrame';
 
@@ -25,13 +26,7 @@ export function Sheet({ title, onClose, footer, scroll = true, onSubmit, childre
   return (
     <SheetFrame title={title} onClose={onClose} tall={!scroll} overlay={<Notices />}>
       <FieldScope onSubmit={onSubmit}>
-        {scroll ? (
-          <ScrollView {...KEYBOARD_SCROLL} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {scroll ? <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll> : children}
         <SizeKeys />
         {footer && <View style={frameStyles.footer}>{footer}</View>}
       </FieldScope>

@@ -1,13 +1,15 @@
 import { createContext, useContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 /** How the frame reaches one text input. */
-export type FieldHandle = { focus(): void; blur(): void; type(text: string): void };
+export type FieldHandle = { focus(): void; blur(): void; type(text: string): void; input(): TextInput | null };
 
 type Scope = {
   join(field: FieldHandle): () => void;
   /** Goes to the next field, or submits after the last. */
   advance(from: FieldHandle): void;
   offerSizeKeys(field: FieldHandle | null): void;
+  focusedInput(): TextInput | null | undefined;
 };
 
 const ScopeContext = createContext<Scope | null>(null);
@@ -44,6 +46,7 @@ export function FieldScope({ onSubmit, children }: { onSubmit?(): void; children
         else if (submit.current) submit.current();
         else from.blur();
       },
+      focusedInput: () => fields.current.map((field) => field.input()).find((input) => input?.isFocused()),
       offerSizeKeys(field) {
         clearTimeout(leaving.current);
         if (field) setSizeTarget(field);

@@ -64,6 +64,7 @@ export function TextField({
     () => ({
       focus: () => native.current?.focus(),
       blur: () => native.current?.blur(),
+      input: () => native.current,
       type(text) {
         // The old value is selected on focus, so a first key replaces it, as on the keyboard.
         const before = latest.current.untouched && /^ \d/.test(text) ? '' : latest.current.value;
