@@ -8,6 +8,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// The presets lack the native classes of these two, which throw on import.
+jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+}));
 
 // Seeing Node's Buffer, this library would take Expo's UTF-8-only TextDecoder for a full one. A phone has no Buffer.
 const nodeBuffer = globalThis.Buffer;
