@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Reader } from '@/lib/db/database';
@@ -14,35 +14,40 @@ type Inputs = readonly unknown[];
  */
 export function useQuery<T>(job: (q: Reader) => PromiseLike<T>, inputs: Inputs): T | undefined {
   const [answer, setAnswer] = useState<{ value?: T; error?: unknown }>({});
-  const shown = useIsFocused();
+  // Focus is listened for, since `useIsFocused` would redraw each screen that is left or returned to.
+  const navigation = useNavigation();
   const key = JSON.stringify(inputs);
   const latestJob = useRef(job);
-  const answered = useRef({ key: '', tables: new Set<string>() });
-  const [round, setRound] = useState(0);
 
   useEffect(() => {
     latestJob.current = job;
   });
 
-  useEffect(
-    () =>
-      database().subscribe((written) => {
-        if ([...written].some((table) => answered.current.tables.has(table))) setRound((count) => count + 1);
-      }),
-    [],
-  );
-
   useEffect(() => {
-    if (!shown || answered.current.key === `${round} ${key}`) return;
-    answered.current.key = `${round} ${key}`;
-    // The queue answers in order, so a late answer never replaces a newer one.
-    database()
-      .read(latestJob.current, answered.current.tables)
-      .then(
-        (value) => setAnswer({ value }),
-        (error: unknown) => setAnswer({ error }),
-      );
-  }, [shown, key, round]);
+    const tablesRead = new Set<string>();
+    let [stale, wanted] = [true, true];
+    function refresh(): void {
+      if (!stale || !navigation.isFocused()) return;
+      stale = false;
+      database()
+        .read(latestJob.current, tablesRead)
+        .then(
+          (value) => wanted && setAnswer({ value }),
+          (error: unknown) => wanted && setAnswer({ error }),
+        );
+    }
+    const stopWatchingFocus = navigation.addListener('focus', refresh);
+    const stopWatchingWrites = database().subscribe((written) => {
+      stale ||= [...written].some((table) => tablesRead.has(table));
+      refresh();
+    });
+    refresh();
+    return () => {
+      wanted = false;
+      stopWatchingFocus();
+      stopWatchingWrites();
+    };
+  }, [navigation, key]);
 
   if (answer.error) throw answer.error;
   return answer.value;

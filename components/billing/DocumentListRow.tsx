@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { DocumentRow } from '@/context/documents';
 import { useFormats, useText } from '@/context/text';
@@ -15,7 +15,13 @@ export const KIND_LOOKS = {
 } as const;
 
 /** `linked` is for a client's or project's own list, where the client goes without saying. */
-export function DocumentListRow({ row, linked }: { row: DocumentRow; linked?: boolean }): ReactNode {
+export const DocumentListRow = memo(function DocumentListRow({
+  row,
+  linked,
+}: {
+  row: DocumentRow;
+  linked?: boolean;
+}): ReactNode {
   const t = useText();
   const format = useFormats();
   const name = row.number ?? t('billing.draftInvoice');
@@ -37,4 +43,4 @@ export function DocumentListRow({ row, linked }: { row: DocumentRow; linked?: bo
       )}
     </ListRow>
   );
-}
+});

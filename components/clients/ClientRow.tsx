@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ClientSummary } from '@/context/clients';
 import { useMoneyOwed } from '@/context/documents';
@@ -10,7 +10,11 @@ import { ListRow } from '../ListRow';
 
 export const openClient = (id: string): void => router.navigate(`/clients/${id}`);
 
-export function ClientRow({ client: { id, name, phone, email, archived } }: { client: ClientSummary }): ReactNode {
+export const ClientRow = memo(function ClientRow({
+  client: { id, name, phone, email, archived },
+}: {
+  client: ClientSummary;
+}): ReactNode {
   const t = useText();
   const format = useFormats();
   const debts = useMoneyOwed({ clientId: id })?.filter(({ outstanding }) => outstanding > 0) ?? [];
@@ -33,4 +37,4 @@ export function ClientRow({ client: { id, name, phone, email, archived } }: { cl
       )}
     </ListRow>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Image } from 'react-native';
 
 import { RADIUS } from '@/constants/tokens';
@@ -24,7 +24,7 @@ function Thumbnail({ fileName }: { fileName: string }): ReactNode {
   );
 }
 
-export function EntryCard({ row, detail }: { row: EntryRow; detail: string | null }): ReactNode {
+export const EntryCard = memo(function EntryCard({ row, detail }: { row: EntryRow; detail: string | null }): ReactNode {
   const t = useText();
   const format = useFormats();
   const marks = [
@@ -49,4 +49,4 @@ export function EntryCard({ row, detail }: { row: EntryRow; detail: string | nul
       {marks.length > 0 && marks}
     </ListRow>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Hue } from '@/constants/palette';
 import type { ProjectSummary } from '@/context/projects';
@@ -14,7 +14,13 @@ const STATUS_HUES: Hue[] = ['amber', 'violet', 'blue', 'teal', 'pink', 'orange']
 export const openProject = (id: string): void => router.navigate(`/projects/${id}`);
 
 /** A card by itself, or with `grouped` a row of a `RowGroup`. */
-export function ProjectRow({ project, grouped }: { project: ProjectSummary; grouped?: boolean }): ReactNode {
+export const ProjectRow = memo(function ProjectRow({
+  project,
+  grouped,
+}: {
+  project: ProjectSummary;
+  grouped?: boolean;
+}): ReactNode {
   const t = useText();
   const format = useFormats();
   const statusName = useStatusName();
@@ -34,4 +40,4 @@ export function ProjectRow({ project, grouped }: { project: ProjectSummary; grou
       {taskCount > 0 && <Badge hue="slate" label={t('projects.tasks.progress', { done: tasksDone, all: taskCount })} />}
     </ListRow>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Tool } from '@/constants/tools';
 import { changeSettings, useSetting } from '@/context/settings';
@@ -8,7 +8,7 @@ import { useText } from '@/context/text';
 import { StarButton } from '../StarButton';
 import { Tile } from '../Tile';
 
-export function ToolTile({ tool: { id, icon, hue } }: { tool: Tool }): ReactNode {
+export const ToolTile = memo(function ToolTile({ tool: { id, icon, hue } }: { tool: Tool }): ReactNode {
   const t = useText();
   const favourites = useSetting('favouriteTools');
   const name = t(`tools.${id}.name`);
@@ -31,4 +31,4 @@ export function ToolTile({ tool: { id, icon, hue } }: { tool: Tool }): ReactNode
       onPress={() => router.navigate(`/tools/${id}`)}
     />
   );
-}
+});

@@ -6,6 +6,7 @@ import type { SqlDriver } from '@/lib/domain/ports';
 import { readDeviceValue, writeDeviceValue } from './device-values';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
+import { createTurns } from './turns';
 import { createWriter, type Writer } from './writer';
 
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
@@ -25,12 +26,14 @@ export type Database = {
 const READS = /\b(?:from|join) "(\w+)"/gi;
 const WRITES = /^\s*(?:insert(?: or \w+)? into|update|delete from) "(\w+)"/gi;
 
-/** Migrates the database and puts all work on it behind one queue, since SQLite has one transaction a connection. */
+/** Migrates the database and has each write run alone, since SQLite has one transaction a connection. */
 export async function openDatabase(driver: SqlDriver, host: Omit<Device, 'id'>): Promise<Database> {
   await migrate(driver);
   await driver.exec('PRAGMA foreign_keys = ON');
   // The usual 2 MB cannot hold the indexes of a large shop, and each list would read them from storage again.
   await driver.exec('PRAGMA cache_size = -16000');
+  // Otherwise each statement that writes many rows keeps its undo pages in a file of its own.
+  await driver.exec('PRAGMA temp_store = MEMORY');
 
   const connect = (pattern: RegExp, tables?: Set<string>): SqliteRemoteDatabase =>
     drizzle(async (sql, values, method) => {
@@ -45,18 +48,13 @@ export async function openDatabase(driver: SqlDriver, host: Omit<Device, 'id'>):
   if (!knownId) await writeDeviceValue({ raw }, 'deviceId', device.id);
 
   const listeners = new Set<(tables: Set<string>) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
-  function enqueue<T>(job: () => PromiseLike<T>): Promise<T> {
-    const result = queue.then(job);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const turns = createTurns();
 
   return {
     device,
-    read: (job, tablesRead) => enqueue(() => job(connect(READS, tablesRead))),
+    read: (job, tablesRead) => turns.shared(() => job(connect(READS, tablesRead))),
     write: (job) =>
-      enqueue(async () => {
+      turns.alone(async () => {
         const written = new Set<string>();
         const result = await inTransaction(driver, () => job(createWriter(connect(WRITES, written), device)));
         listeners.forEach((listener) => listener(written));
