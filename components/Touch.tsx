@@ -2,9 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/constants/tokens';
+import { DOUBLE_TAP_MS, noteTap } from '@/context/last-tap';
 import { reportError } from '@/context/notices';
-
-const DOUBLE_TAP_MS = 300;
 
 /** Runs a handler and shows its failure. One that returns a promise cannot run again until just after it ends. */
 export function useGuardedPress(onPress: () => unknown, repeatable = false): { press(): void; busy: boolean } {
@@ -55,7 +54,10 @@ export function Touch({
       role={role}
       aria-label={label}
       disabled={disabled || busy}
-      onPress={press}
+      onPress={(event) => {
+        noteTap(event?.nativeEvent?.pageX, event?.nativeEvent?.pageY);
+        press();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

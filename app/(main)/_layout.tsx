@@ -2,7 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { containFaults } from '@/components/frame/FaultBoundary';
+import { shieldLastTap } from '@/context/last-tap';
 
 export default function MainLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={containFaults} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={containFaults}
+      screenListeners={{ focus: shieldLastTap }}
+    />
+  );
 }

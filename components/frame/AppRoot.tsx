@@ -17,6 +17,7 @@ import { dressSystem, holdSplash, releaseSplash } from '@/lib/platform/appearanc
 
 import { Notices } from './Notices';
 import { StartupFault } from './StartupFault';
+import { TapShield } from './TapShield';
 
 const FONTS = {
   SpaceGrotesk_400Regular,
@@ -46,6 +47,7 @@ function Dressed({ children }: { children: ReactNode }): ReactNode {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
       <Notices root />
+      <TapShield />
     </ThemeProvider>
   );
 }

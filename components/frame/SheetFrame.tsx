@@ -1,14 +1,16 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { shieldLastTap } from '@/context/last-tap';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
 
 import { IconButton } from '../Button';
 import { Row } from '../Layout';
 import { Text } from '../Text';
+import { TapShield } from './TapShield';
 
 type Props = { title: string; onClose(): void; tall?: boolean; overlay?: ReactNode; children: ReactNode };
 
@@ -22,6 +24,10 @@ export function SheetFrame({ title, onClose, tall, overlay, children }: Props): 
     () => Animated.timing(translateY, { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' }).start(),
     [translateY],
   );
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, []);
 
   return (
     <Modal
@@ -55,6 +61,7 @@ export function SheetFrame({ title, onClose, tall, overlay, children }: Props): 
         </Animated.View>
       </KeyboardAvoidingView>
       {overlay}
+      <TapShield />
     </Modal>
   );
 }

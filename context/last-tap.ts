@@ -1,0 +1,36 @@
+import { useSyncExternalStore } from 'react';
+
+export const DOUBLE_TAP_MS = 300;
+/** A screen or sheet that changes this soon after a tap is taken to be its answer. */
+const ANSWER_MS = 1000;
+
+type Spot = { x: number; y: number };
+
+let lastTap: (Spot & { at: number }) | null = null;
+let shielded: Spot | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
+const listeners = new Set<() => void>();
+
+function shield(spot: Spot | null): void {
+  shielded = spot;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function noteTap(x?: number, y?: number): void {
+  lastTap = x && y ? { x, y, at: performance.now() } : null;
+}
+
+/** Call as a screen or sheet comes or goes, so that the second half of a double tap misses what is now under it. */
+export function shieldLastTap(): void {
+  if (!lastTap || performance.now() - lastTap.at > ANSWER_MS) return;
+  clearTimeout(timer);
+  timer = setTimeout(() => shield(null), DOUBLE_TAP_MS);
+  shield(lastTap);
+}
+
+export const useShieldedSpot = (): Spot | null => useSyncExternalStore(subscribe, () => shielded);
