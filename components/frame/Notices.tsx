@@ -1,8 +1,8 @@
 import { useEffect, useId, useSyncExternalStore, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
 import { hideToast, useNotices, type Toast } from '@/context/notices';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
@@ -28,24 +28,35 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-/** At the top, where neither the keyboard nor a sheet hides it. Only its action takes taps. */
+const HEADER_BUTTON = SPACE.md + TARGET + SPACE.xs;
+const ROOM_FOR_ACTION = 360;
+
+/**
+ * At the top, where neither the keyboard nor a sheet hides it, and over the title if it fits there, so that it covers
+ * no control. Only its action takes taps.
+ */
 function ToastBar({ message, failed, action }: Toast): ReactNode {
   const { hues } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const overTitle = !failed && (!action || width >= ROOM_FOR_ACTION);
+  const place = overTitle ? { top: top + SPACE.xs, left: HEADER_BUTTON, right: HEADER_BUTTON } : { top: top + 64 };
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   const follow = (): unknown => {
     hideToast();
     return action?.onPress();
   };
   return (
-    <View style={[styles.dock, { top: top + 64 }]}>
+    <View style={[styles.dock, place]}>
       <View
         role={failed ? 'alert' : 'status'}
         testID="toast"
         style={[styles.toast, { backgroundColor: failed ? hues.red.solid : hues.slate.solid }]}
       >
         <View style={styles.words}>
-          <Icon name={failed ? 'alert-circle-outline' : 'checkmark-circle-outline'} tone="onAccent" />
+          {!(overTitle && action) && (
+            <Icon name={failed ? 'alert-circle-outline' : 'checkmark-circle-outline'} tone="onAccent" />
+          )}
           <Text type="small" tone="onAccent" numberOfLines={6}>
             {message}
           </Text>
@@ -101,7 +112,10 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    minWidth: 200,
     maxWidth: '100%',
+    minHeight: 50,
+    justifyContent: 'center',
     borderRadius: RADIUS.lg,
     boxShadow: '0 4px 16px rgba(0,0,0,0.3)',
     pointerEvents: 'box-none',
@@ -111,7 +125,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     gap: SPACE.sm,
-    padding: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
     pointerEvents: 'none',
   },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.md },
