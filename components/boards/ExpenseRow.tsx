@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { bookBoardList } from '@/context/board-lists';
-import { ask, showToast } from '@/context/notices';
+import { ask, reportError, showToast } from '@/context/notices';
 import { useProjectChoices } from '@/context/project-links';
 import type { BoardTotals } from '@/lib/domain/boards/totals';
 
 import { ChoiceSheet } from '../fields/SearchPicker';
 import { ListRow } from '../ListRow';
+import { ProjectSheet } from '../projects/ProjectSheet';
 import type { ListScreenProps } from './RoutedList';
 import { useWording } from './wording';
 
@@ -16,6 +17,7 @@ export function ExpenseRow({ list, totals }: ListScreenProps & { totals: BoardTo
   const { t, cost } = useWording(list);
   const projects = useProjectChoices();
   const [choosing, setChoosing] = useState(false);
+  const [newName, setNewName] = useState<string | null>(null);
   const { expense } = list;
   const projectId = list.projectId ?? expense?.projectId;
   const openProject = (id: string): void => router.navigate(`/projects/${id}`);
@@ -57,12 +59,16 @@ export function ExpenseRow({ list, totals }: ListScreenProps & { totals: BoardTo
         <ChoiceSheet
           title={t('common.project')}
           choices={projects?.map(({ id, name }) => ({ id, label: name }))}
-          create={{
-            label: t('boards.expense.toProjects'),
-            onPress: () => router.navigate('/business?segment=projects'),
-          }}
+          create={{ label: t('projects.new'), onPress: setNewName }}
           onChoose={(id) => id && book(id)}
           onClose={() => setChoosing(false)}
+        />
+      )}
+      {newName !== null && (
+        <ProjectSheet
+          name={newName}
+          onSaved={(id) => void book(id).catch(reportError)}
+          onClose={() => setNewName(null)}
         />
       )}
     </>

@@ -1,24 +1,35 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { useProjectChoices } from '@/context/project-links';
 import { useText } from '@/context/text';
 
+import { ProjectSheet } from '../projects/ProjectSheet';
 import type { FieldProps } from './FieldFrame';
 import { SearchPicker } from './SearchPicker';
 
-export function ProjectPicker({
-  needed,
-  ...field
-}: Omit<FieldProps<string | null>, 'label'> & { needed?: boolean }): ReactNode {
+type Props = Omit<FieldProps<string | null>, 'label'> & {
+  needed?: boolean;
+  /** Whom a project that is added here is for. */
+  clientId?: string;
+};
+
+export function ProjectPicker({ needed, clientId, ...field }: Props): ReactNode {
   const t = useText();
+  const [newName, setNewName] = useState<string | null>(null);
   const projects = useProjectChoices();
   const choices = useMemo(() => projects?.map(({ id, name }) => ({ id, label: name })), [projects]);
   return (
-    <SearchPicker
-      {...field}
-      label={t('common.project')}
-      choices={choices}
-      noneLabel={needed ? undefined : t('common.noProject')}
-    />
+    <>
+      <SearchPicker
+        {...field}
+        label={t('common.project')}
+        choices={choices}
+        noneLabel={needed ? undefined : t('common.noProject')}
+        create={{ label: t('projects.new'), onPress: setNewName }}
+      />
+      {newName !== null && (
+        <ProjectSheet name={newName} clientId={clientId} onSaved={field.onChange} onClose={() => setNewName(null)} />
+      )}
+    </>
   );
 }

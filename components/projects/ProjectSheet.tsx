@@ -22,18 +22,26 @@ type Values = Omit<ProjectValues, 'currency' | 'quotedTotal'> & { quoted: Entry 
 
 type Props = {
   project?: Project;
-  /** Whom a new project is for. */
+  /** What a new project is called, and whom it is for. */
+  name?: string;
   clientId?: string;
   onSaved?(id: string): unknown;
   onClose(): void;
 };
 
-function ProjectForm({ project, clientId, statusId, onSaved, onClose }: Props & { statusId: string }): ReactNode {
+function ProjectForm({
+  project,
+  name = '',
+  clientId,
+  statusId,
+  onSaved,
+  onClose,
+}: Props & { statusId: string }): ReactNode {
   const t = useText();
   const usualCurrency = useSetting('currency');
   const currency = project?.currency ?? usualCurrency;
   const [opened] = useState<Values>({
-    name: project?.name ?? '',
+    name: project?.name ?? name,
     clientId: project?.clientId ?? clientId ?? null,
     statusId,
     pricingModel: project?.pricingModel ?? 'fixed',

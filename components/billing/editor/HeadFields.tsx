@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useProjectChoices } from '@/context/project-links';
+import { findProject, useProjectChoices } from '@/context/project-links';
 import { useText } from '@/context/text';
 import { redated } from '@/lib/domain/billing/content';
 import { daysAfter, daysBetween, type CalendarDate } from '@/lib/domain/calendar';
@@ -20,17 +20,17 @@ const USUAL_DAYS = { quote: [14, 30, 60, 90], invoice: [0, 7, 14, 30, 60] };
 export function HeadFields({ form }: EditorPart): ReactNode {
   const t = useText();
   const projects = useProjectChoices();
-  const [kind, currency, projectId, issueDate, dueDate] = useWatch({
+  const [kind, currency, clientId, projectId, issueDate, dueDate] = useWatch({
     control: form.control,
-    name: ['kind', 'currency', 'projectId', 'issueDate', 'dueDate'],
+    name: ['kind', 'currency', 'clientId', 'projectId', 'issueDate', 'dueDate'],
   });
   const setDue = (date: CalendarDate): void => form.setValue('dueDate', date, { shouldValidate: true });
   const projectCurrency = projects?.find(({ id }) => id === projectId)?.currency ?? currency;
 
-  function chooseProject(id: string | null): void {
-    const clientId = projects?.find((project) => project.id === id)?.clientId;
+  async function chooseProject(id: string | null): Promise<void> {
     form.setValue('projectId', id);
-    if (clientId && !form.getValues('clientId')) form.setValue('clientId', clientId, { shouldValidate: true });
+    const owner = id && (await findProject(id))?.clientId;
+    if (owner && !form.getValues('clientId')) form.setValue('clientId', owner, { shouldValidate: true });
   }
 
   function chooseDate(date: CalendarDate): void {
@@ -43,6 +43,7 @@ export function HeadFields({ form }: EditorPart): ReactNode {
       <FormField form={form} name="clientId" as={ClientPicker} required />
       <ProjectPicker
         value={projectId}
+        clientId={clientId ?? undefined}
         onChange={chooseProject}
         hint={
           projectCurrency === currency ? undefined : t('billing.editor.projectCurrency', { currency: projectCurrency })
