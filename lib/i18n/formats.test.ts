@@ -30,3 +30,7 @@ test('money has one figure where the phone insists on digits of another script',
   expect(createFormats({ ...US_REGION, locale: 'mr-IN' }, choices).money(12550, 'INR')).toBe('₹125.50');
   spy.mockRestore();
 });
+
+test('a sum too large to be exact is not shown', () => {
+  expect([us.money(2 ** 53, 'USD'), us.money(1e24, 'USD')]).toEqual(['–', '–']);
+});

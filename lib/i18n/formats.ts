@@ -16,6 +16,7 @@ export type Formats = {
   /** Rounded to at most `most` decimals and padded to at least `least`. */
   number(value: Big | Decimal | number, most?: number, least?: number): string;
   percent(value: Big | Decimal, most?: number): string;
+  /** A sum too large to be exact is a dash, never a wrong figure. */
   money(amount: Minor, currency: string): string;
   /** A unit price or rate, which may be finer than the currency. */
   price(value: Big | Decimal, currency: string): string;
@@ -78,7 +79,7 @@ export function createFormats(region: Region, { language, units, precision, inch
     size: (size, style) => formatSize(typeof size === 'string' ? loadSize(size) : size, { ...sizeStyle, ...style }),
     number: (value, most = MOST_PLACES, least = 0) => spell(value, most, least),
     percent: (value, most = MOST_PLACES) => spell(value, most, 0, affixes('')),
-    money: (amount, currency) => price(fromMinor(amount, currency), currency),
+    money: (amount, currency) => (Number.isSafeInteger(amount) ? price(fromMinor(amount, currency), currency) : '–'),
     price,
     currencySymbol: (currency) => (affixes(currency).before + affixes(currency).after).trim(),
     date: (date) => clock('date').format(noon(date)),

@@ -1,5 +1,5 @@
 import { daysAfter, daysBetween, type CalendarDate } from '../calendar';
-import { fromMinor, MAX_AMOUNT, toMinor, type Minor } from '../numbers/money';
+import { fromMinor, MAX_AMOUNT, sumOf, toMinor, type Minor } from '../numbers/money';
 import type { BillingDocument, Party, Seller } from '../records/billing';
 import type { ChangeOrder } from '../records/projects';
 import type { BusinessProfile, Settings } from '../records/settings';
@@ -84,7 +84,9 @@ export function checkedTotals(content: DocumentContent, floor: Minor): Totals {
   if (content.lines.length > MAX_LINES) throw new Refusal('billing.errors.tooManyLines', { most: MAX_LINES });
   if (content.dueDate !== null && content.dueDate < content.issueDate) throw new Refusal('billing.errors.dueTooEarly');
   const totals = totalsOf(content);
-  if (isTooLarge(totals.total, content.currency)) throw new Refusal('billing.errors.tooLarge');
+  // Credits could hide huge lines behind a small total, and adding those up would not be exact.
+  const charged = sumOf(totals.lines.filter((amount) => amount > 0));
+  if (isTooLarge(Math.max(charged, totals.total), content.currency)) throw new Refusal('billing.errors.tooLarge');
   if (totals.discount > Math.max(totals.subtotal, 0)) throw new Refusal('billing.errors.discountTooLarge');
   if (totals.subtotal < 0 || totals.total < 0) throw new Refusal('billing.errors.negative');
   if (totals.deposit > totals.total) throw new Refusal('billing.errors.depositTooLarge');

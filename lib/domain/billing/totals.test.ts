@@ -109,3 +109,9 @@ test.each([
     `billing.errors.${reason}`,
   ),
 );
+
+test('huge lines are refused, even when credits cancel them', () => {
+  const huge = { ...line('1'), qty: '99999999999', unitPrice: '99999999999' };
+  const lines = [huge, line('1'), { ...huge, unitPrice: '-99999999999' }];
+  expect(() => checkedTotals({ ...priced(lines), dueDate: null }, 0)).toThrow('tooLarge');
+});
