@@ -10,6 +10,7 @@ const SAVE_DELAY_MS = 150;
 
 const unsaved = new Set<string>();
 let timer: ReturnType<typeof setTimeout> | undefined;
+let failing = false;
 let lastWrite: Promise<void> = Promise.resolve();
 
 export const draftsWritten = (): Promise<void> => lastWrite;
@@ -27,9 +28,12 @@ export function saveDrafts(): void {
     .write(async (tx) => {
       for (const key of keys) await writeDraft(tx, key, readDraft(key));
     })
+    .then(() => void (failing = false))
     .catch((error: unknown) => {
       keys.forEach((key) => unsaved.add(key));
-      reportError(error);
+      // Said once, not at every key.
+      if (!failing) reportError(error);
+      failing = true;
     });
 }
 

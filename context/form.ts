@@ -5,6 +5,7 @@ import { differing } from '@/lib/domain/differing';
 
 import { draftsWritten, readDraft, setDraft } from './drafts';
 import { feel } from './feel';
+import { hideFailure } from './notices';
 
 export type DraftForm<T extends FieldValues> = UseFormReturn<T> & {
   /** The form opened with something typed earlier and never saved. */
@@ -45,6 +46,7 @@ export function useDraftForm<T extends FieldValues>(key: string, saved: T): Draf
       forget();
     },
     submit: (save) => async () => {
+      hideFailure();
       let accepted = false;
       await form.handleSubmit(async (values) => {
         accepted = (await save(values)) !== false;

@@ -29,6 +29,11 @@ export const useNotices = (): Notices => useSyncExternalStore(subscribe, () => n
 
 export const hideToast = (): void => publish({ toast: null });
 
+/** A second try must not leave the first one's failure on the screen. */
+export function hideFailure(): void {
+  if (notices.toast?.failed) hideToast();
+}
+
 /** Confirms that something happened, with at most one follow-up such as Undo or Open. */
 export function showToast(toast: Toast): void {
   clearTimeout(toastTimer);

@@ -1,7 +1,7 @@
 import type { Database } from '@/lib/db/database';
 import { listAttachments } from '@/lib/db/journal';
-import { findRecord, requireRecord } from '@/lib/db/querying';
-import { attachments, journalEntries, projects } from '@/lib/db/schema';
+import { requireRecord } from '@/lib/db/querying';
+import { attachments, journalEntries } from '@/lib/db/schema';
 import { withEdits, type EntryEdits } from '@/lib/domain/journal';
 import { dateOf } from '@/lib/domain/calendar';
 import type { FileStore } from '@/lib/domain/ports';
@@ -18,11 +18,8 @@ export async function saveEntry(db: Database, files: FileStore, id: string | nul
     const createdAt = tx.device.now();
     const blank = { projectId: null, date: dateOf(createdAt), createdAt, text: '', milestone: false, measurements: [] };
     const entry = { ...(id ? await requireRecord(tx.q, journalEntries, id) : blank), ...fields };
-    // A draft can outlive its project.
-    const project = entry.projectId ? await findRecord(tx.q, projects, entry.projectId) : null;
     const entryId = await tx.put(journalEntries, {
       ...entry,
-      projectId: project?.id ?? null,
       measurements: withEdits(entry.measurements, measurements),
     });
 

@@ -1,5 +1,6 @@
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
 
+import { explain, speak } from '@/lib/i18n/text';
 import { freshDatabase, sqliteDriver } from '@/test/database';
 
 import { findRecord } from './querying';
@@ -102,4 +103,29 @@ test('a restart keeps changed settings', async () => {
     kerf: null,
     units: 'imperial',
   });
+});
+
+test('a full disk is named as the cause, and the same save works once there is room', async () => {
+  speak('en');
+  const driver = sqliteDriver();
+  const db = await freshDatabase({ driver });
+  const save = () => db.write((tx) => tx.put(projects, { ...project, notes: 'oak '.repeat(10_000) }));
+  driver.sqlite.pragma('max_page_count = 1');
+  expect(await save().catch(explain)).toContain('storage is full');
+  expect(await db.read((q) => q.select().from(projects))).toEqual([]);
+  driver.sqlite.pragma('max_page_count = 100000');
+  await save();
+  expect(await db.read((q) => q.select().from(projects))).toHaveLength(1);
+
+  const broken = db.write((tx) => tx.put(projects, { ...project, name: null, notes: 'No space for a quota' }));
+  expect(await broken.catch(explain)).toContain('That did not work');
+});
+
+test('a link to a deleted record is dropped if it is optional, and refused if it is needed', async () => {
+  const db = await freshDatabase();
+  const id = await db.write((tx) => tx.put(projects, { ...project, clientId: 'gone' }));
+  await db.write((tx) => tx.update(projects, id, { name: 'Desk', clientId: 'gone' }));
+  expect(await db.read((q) => findRecord(q, projects, id))).toMatchObject({ name: 'Desk', clientId: null });
+  await expect(db.write((tx) => tx.update(projects, id, { statusId: 'gone' }))).rejects.toThrow('statusGone');
+  await expect(db.write((tx) => tx.put(tasks, { projectId: 'gone' }))).rejects.toThrow('recordGone');
 });

@@ -4,13 +4,14 @@ import { checkedTotals } from '@/lib/domain/billing/content';
 import { totalsOf } from '@/lib/domain/billing/totals';
 import { sumOf } from '@/lib/domain/numbers/money';
 import type { BillingDocument } from '@/lib/domain/records/billing';
+import { Refusal } from '@/lib/domain/refusal';
 import { fold } from '@/lib/domain/text';
 
 import { readCurrentParties, type Parties } from './documents';
 import { linkChangeOrders } from './documents-change-orders';
 import { paidOn } from './payments';
 import { findRecord, requireRecord } from './querying';
-import { documents, projects } from './schema';
+import { clients, documents, projects } from './schema';
 import type { Writer } from './writer';
 
 type Storable = Omit<BillingDocument, 'stamp' | 'total' | 'searchKey' | keyof Parties>;
@@ -42,14 +43,14 @@ export async function refreshQuotedTotal(
 export async function storeDocument(tx: Writer, document: Storable, freshParties = false): Promise<void> {
   const before = await findRecord(tx.q, documents, document.id);
   const { total } = checkedTotals(document, before ? Math.min(await paidOn(tx.q, before.id), before.total) : 0);
+  if (!(await findRecord(tx.q, clients, document.clientId))) throw new Refusal('billing.errors.clientGone');
   const current = await readCurrentParties(tx.q, document.clientId);
   const kept = before && before.stage !== 'draft' && !freshParties ? before : null;
   const seller = kept?.seller ?? current.seller;
   const buyer = kept?.clientId === document.clientId ? kept.buyer : current.buyer;
   const words = [document.number, buyer.name, ...document.lines.map(({ description }) => description)];
   const searchKey = fold(Array.from(words.join(' ')).slice(0, SEARCHED_CHARACTERS).join(''));
-  const projectId = document.projectId && ((await findRecord(tx.q, projects, document.projectId))?.id ?? null);
-  await tx.put(documents, { ...document, projectId, seller, buyer, total, searchKey });
+  await tx.put(documents, { ...document, seller, buyer, total, searchKey });
   if (document.kind === 'invoice') await linkChangeOrders(tx, document.id, before, document);
   await refreshQuotedTotal(tx, before);
   await refreshQuotedTotal(tx, document);

@@ -4,7 +4,6 @@ import type { Minor } from '@/lib/domain/numbers/money';
 import { projectTotals, type ProjectTotals } from '@/lib/domain/projects/totals';
 import type { Project } from '@/lib/domain/records/projects';
 import type { Status } from '@/lib/domain/records/shop';
-import { Refusal } from '@/lib/domain/refusal';
 import { matchesSearch } from '@/lib/domain/text';
 
 import type { Reader } from './database';
@@ -115,14 +114,8 @@ export async function readProjectLinks(q: Reader, id: string): Promise<ProjectLi
 
 export type ProjectValues = Omit<Project, 'id' | 'stamp' | 'createdAt'>;
 
-// A draft can outlive the client or the status that it names. The form then shows none.
-async function checked<T extends Partial<ProjectValues>>(q: Reader, values: T): Promise<T> {
-  if (values.statusId && !(await findRecord(q, statuses, values.statusId))) throw new Refusal('projects.statusGone');
-  return values.clientId && !(await findRecord(q, clients, values.clientId)) ? { ...values, clientId: null } : values;
-}
+export const insertProject = (tx: Writer, values: ProjectValues): Promise<string> =>
+  tx.put(projects, { ...values, createdAt: tx.device.now() });
 
-export const insertProject = async (tx: Writer, values: ProjectValues): Promise<string> =>
-  tx.put(projects, { ...(await checked(tx.q, values)), createdAt: tx.device.now() });
-
-export const amendProject = async (tx: Writer, id: string, changes: Partial<ProjectValues>): Promise<void> =>
-  tx.update(projects, id, await checked(tx.q, changes));
+export const amendProject = (tx: Writer, id: string, changes: Partial<ProjectValues>): Promise<void> =>
+  tx.update(projects, id, changes);

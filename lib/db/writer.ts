@@ -8,7 +8,7 @@ import { stampAfter, type Stamp } from '@/lib/domain/stamp';
 import type { Device, Reader } from './database';
 import { readDeviceValue, writeDeviceValue } from './device-values';
 import { LINKS, type Family } from './families';
-import { deleteMarkers } from './schema';
+import { deleteMarkers, statuses } from './schema';
 
 type Row<T extends Family> = T['$inferSelect'];
 
@@ -43,8 +43,25 @@ export function createWriter(raw: SqliteRemoteDatabase, device: Device): Writer 
   }
   const stampNow = (): Promise<Stamp> => (current ??= advanceClock());
 
+  /** A form or an undo can outlive what it refers to. An optional link then goes, as it would have on deletion. */
+  async function withLiveLinks<T extends Record<string, unknown>>(family: Family, values: T): Promise<T> {
+    let live = values;
+    for (const { column, to, onDelete } of LINKS.filter(({ from }) => from === family)) {
+      const [id, { id: key }] = [values[column.name], to as Family];
+      if (!id || (await raw.select({ key }).from(to).where(eq(key, id))).length > 0) continue;
+      if (onDelete !== 'set null')
+        throw new Refusal(to === statuses ? 'common.errors.statusGone' : 'common.errors.recordGone');
+      live = { ...live, [column.name]: null };
+    }
+    return live;
+  }
+
   async function put(family: Family, values: { id?: string }): Promise<string> {
-    const record = { ...values, id: values.id ?? device.newId(), stamp: await stampNow() };
+    const record = {
+      ...(await withLiveLinks(family, values)),
+      id: values.id ?? device.newId(),
+      stamp: await stampNow(),
+    };
     await raw.insert(family).values(record).onConflictDoUpdate({ target: family.id, set: record });
     if (values.id) {
       await raw
@@ -55,7 +72,7 @@ export function createWriter(raw: SqliteRemoteDatabase, device: Device): Writer 
   }
 
   async function update(family: Family, id: string, changes: object): Promise<void> {
-    const set = { ...changes, id: undefined, stamp: await stampNow() };
+    const set = { ...(await withLiveLinks(family, { ...changes })), id: undefined, stamp: await stampNow() };
     const changed = await raw.update(family).set(set).where(eq(family.id, id)).returning({ id: family.id });
     if (changed.length === 0) throw new Refusal('common.errors.recordGone');
   }

@@ -49,6 +49,9 @@ export const translate: Translate = (key, values) => i18n.t(key, values);
 
 export function explain(error: unknown): string {
   if (error instanceof Refusal) return translate(error.reason as TextKey, error.values);
-  const outOfSpace = /SQLITE_FULL|disk is full|quota|no space|enough space/i.test(String(error));
+  // A failed query wraps its cause, and its own message quotes what the user typed.
+  if (error instanceof Error && error.cause) return explain(error.cause);
+  // In a browser, SQLite reports a full store as an I/O error.
+  const outOfSpace = /SQLITE_FULL|disk is full|disk I\/O error|quota|no space|enough space/i.test(String(error));
   return translate(outOfSpace ? 'common.errors.storageFull' : 'common.errors.failed');
 }
