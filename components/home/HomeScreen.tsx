@@ -53,7 +53,7 @@ export function HomeScreen(): ReactNode {
           <RunningTimer />
           <Attention owed={owed} lowStock={lowStock} />
           <BackupReminder />
-          {projects.length === 0 && entries.length === 0 && <FirstSteps />}
+          {projects.length === 0 && entries.length === 0 && owed.length === 0 && <FirstSteps />}
           {projects.length > 0 && (
             <Section title={t('home.activeBuilds')} action={seeAll('/business?segment=projects')}>
               {projects.map((project) => (

@@ -73,7 +73,9 @@ export function PaymentSheet({ document, payment, onClose }: Props): ReactNode {
   }));
   return (
     <FormSheet
-      title={t(payment ? 'billing.payment.edit' : 'billing.payment.record')}
+      title={t(
+        payment ? 'billing.payment.edit' : `billing.payment.${document.kind === 'quote' ? 'deposit' : 'record'}`,
+      )}
       form={form}
       onSave={(values) =>
         savePayment({
