@@ -20,6 +20,7 @@ import type { DocumentForm } from '@/lib/domain/billing/form';
 import { flatLine } from '@/lib/domain/billing/lines';
 import { today } from '@/lib/domain/calendar';
 import type { Minor } from '@/lib/domain/numbers/money';
+import { PRICING_MODELS, type PricingModel } from '@/lib/domain/pricing/job';
 import type { BillingDocument, LineItem } from '@/lib/domain/records/billing';
 import type { Project } from '@/lib/domain/records/projects';
 import { newId } from '@/lib/platform/ids';
@@ -39,12 +40,14 @@ export type EditorTask = {
   mode?: 'edit' | 'copy' | 'revise' | 'replace';
   /** Tells apart the quotes that other screens hand over. */
   handover?: string;
+  /** How a quote that was handed over was priced. Its project may only be chosen in the editor. */
+  model?: PricingModel;
 };
 
 const DRAFT_PREFIX = 'document:';
 
-export const draftKeyOf = ({ kind, client, project, from, mode, handover }: EditorTask): string =>
-  DRAFT_PREFIX + JSON.stringify({ kind, client, project, from, mode, handover });
+export const draftKeyOf = ({ kind, client, project, from, mode, handover, model }: EditorTask): string =>
+  DRAFT_PREFIX + JSON.stringify({ kind, client, project, from, mode, handover, model });
 
 export const openEditor = (task: EditorTask): void => router.navigate({ pathname: '/documents/new', params: task });
 
@@ -89,10 +92,13 @@ async function readStart(
 export const useEditorStart = (task: EditorTask): EditorStart | null | undefined =>
   useQuery((q) => readStart(q, task), [task]);
 
-export const finishEditing = ({ from, mode }: EditorTask, content: DocumentContent): Promise<string> =>
+export const finishEditing = ({ from, mode, model }: EditorTask, content: DocumentContent): Promise<string> =>
   database().write(async (tx) => {
     if (from && mode === 'replace') return replaceInvoice(tx, from, content);
     if (from && mode === 'edit') return editDocument(tx, from, content).then(() => from);
+    const project = content.projectId && (await findRecord(tx.q, projects, content.projectId));
+    if (project && model && PRICING_MODELS.includes(model))
+      await tx.update(projects, project.id, { pricingModel: model });
     const revised = from && mode === 'revise' ? await findRecord(tx.q, documents, from) : null;
     return createDocument(tx, content, revised?.id);
   });

@@ -22,6 +22,7 @@ import {
 import type { Writer } from '@/lib/db/writer';
 import type { DocumentForm } from '@/lib/domain/billing/form';
 import { today } from '@/lib/domain/calendar';
+import type { PricingModel } from '@/lib/domain/pricing/job';
 import type { LineItem } from '@/lib/domain/records/billing';
 import type { ChangeOrder } from '@/lib/domain/records/projects';
 import { newId } from '@/lib/platform/ids';
@@ -63,11 +64,16 @@ export const useUnbilledChangeOrders = ({
 export const readIssuedInvoices = (): Promise<ExportedInvoice[]> => database().read(listIssuedInvoices);
 export const readAllPayments = (): Promise<ExportedPayment[]> => database().read(listAllPayments);
 
-export type QuoteStart = { lines: Omit<LineItem, 'id'>[]; currency: string; projectId?: string | null };
+export type QuoteStart = {
+  lines: Omit<LineItem, 'id'>[];
+  currency: string;
+  projectId?: string | null;
+  model: PricingModel;
+};
 
 /** Opens the quote editor on these lines, beside any other unfinished quote. */
-export function startQuote({ lines, currency, projectId }: QuoteStart): void {
-  const task: EditorTask = { kind: 'quote', handover: newId(), ...(projectId && { project: projectId }) };
+export function startQuote({ lines, currency, projectId, model }: QuoteStart): void {
+  const task: EditorTask = { kind: 'quote', handover: newId(), model, ...(projectId && { project: projectId }) };
   setDraft<DocumentForm>(draftKeyOf(task), { currency, lines: lines.map((line) => ({ ...line, id: newId() })) });
   openEditor(task);
 }

@@ -41,7 +41,7 @@ function Calculator({ state }: { state: PricingState }): ReactNode {
     }
     if (project) await recordPricingModel(project.id, job.model);
     const lines = outcome.charges.map((charge) => quoteLineOf(charge, t, project?.name));
-    startQuote({ lines, currency, projectId: project?.id });
+    startQuote({ lines, currency, projectId: project?.id, model: job.model });
   }
 
   const startOver = (): void =>
