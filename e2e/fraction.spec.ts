@@ -120,6 +120,7 @@ test('a hardware keyboard types sums, except while a sheet has the keys', async 
   await field(page, 'Label').pressSequentially('Shelf 2');
   await tap(page, 'Send');
   await expect(toast(page)).toContainText('33 5/16" sent to Journal');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(figure(page)).toHaveText('≈ 33 5/16"');
   await page.keyboard.type('1/4-1 1/2\n');
   await expect(figure(page)).toHaveText('−1 1/4"');
