@@ -11,6 +11,7 @@ import { database } from './database';
 import { useDraft } from './drafts';
 import { useQuery } from './query';
 import { useSetting } from './settings';
+import { useFormats } from './text';
 
 /** What the calculator was opened for. Each has a job of its own. */
 export type PricingOrigin = { boardList?: string; cutList?: string; project?: string };
@@ -34,13 +35,19 @@ const refsOf = (origin: PricingOrigin): SourceRef[] =>
 /** undefined until the lists and the project have been read. */
 export function usePricing({ boardList, cutList, project: openedFor }: PricingOrigin): PricingState | undefined {
   const units = useSetting('units');
+  const { country } = useFormats().region;
   const usualCurrency = useSetting('currency');
   const usualRate = useSetting('hourlyRate');
   const key = `pricing:${boardList ?? ''}:${cutList ?? ''}:${openedFor ?? ''}`;
 
   const defaults = useMemo(
-    () => ({ ...emptyJob(units), sources: refsOf({ boardList, cutList }), projectId: openedFor, rate: undefined }),
-    [units, boardList, cutList, openedFor],
+    () => ({
+      ...emptyJob(units, country),
+      sources: refsOf({ boardList, cutList }),
+      projectId: openedFor,
+      rate: undefined,
+    }),
+    [units, country, boardList, cutList, openedFor],
   );
   const [typed, change, clear] = useDraft<Typed>(key, defaults);
 

@@ -20,7 +20,7 @@ export function ExtrasCard({ state: { job, change, currency } }: { state: Pricin
   const t = useText();
   const { extras } = job;
   const add = (description: string): void =>
-    change({ extras: [...extras, { id: newId(), description, amount: '', taxable: false }] });
+    change({ extras: [...extras, { id: newId(), description, amount: '', taxable: job.labourTaxable }] });
   const edit = (id: string, changes: Partial<Extra>): void =>
     change({ extras: extras.map((extra) => (extra.id === id ? { ...extra, ...changes } : extra)) });
 

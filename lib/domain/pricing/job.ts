@@ -38,7 +38,8 @@ export type Job = {
   labourTaxable: boolean;
 };
 
-export const emptyJob = (units: UnitSystem): Job => ({
+/** VAT and GST fall on the work as well; most US states tax only the goods. */
+export const emptyJob = (units: UnitSystem, country: string | null): Job => ({
   model: 'hourly',
   units,
   projectId: null,
@@ -55,7 +56,7 @@ export const emptyJob = (units: UnitSystem): Job => ({
   fixedPrice: '',
   extras: [],
   goodsTaxable: true,
-  labourTaxable: false,
+  labourTaxable: country !== 'US',
 });
 
 /** The typed volume in a unit, untouched when that is the unit it was typed in. */

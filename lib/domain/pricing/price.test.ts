@@ -8,7 +8,7 @@ import { priceJob } from './price';
 import { cutListSource, repeatedSource } from './sources';
 
 const price = (values, sources = [], currency = 'USD') =>
-  priceJob({ ...emptyJob('imperial'), ...values }, sources, currency);
+  priceJob({ ...emptyJob('imperial', 'US'), ...values }, sources, currency);
 const quoted = ({ charges }, currency, taxes = []) =>
   totalsOf({ lines: charges, currency, taxes, discount: null, deposit: null });
 const list = { kind: 'boardList', name: 'Oak', currency: 'USD', cost: 4400, volume: volumeFrom('8', 'boardFoot') };
@@ -109,4 +109,13 @@ test('a cut list brings the stock to buy, and says why that may be too little', 
   expect(cutListSource({ result: null })).toMatchObject({ cost: 0, gap: 'unplanned' });
   expect(repeatedSource([source, { ...list, cost: 1950 }])).toBe(source);
   expect(repeatedSource([source, list])).toBeUndefined();
+});
+
+test('labour starts out taxed, except in the United States', () => {
+  expect(['DE', 'CA', null, 'US'].map((country) => emptyJob('metric', country).labourTaxable)).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
 });
