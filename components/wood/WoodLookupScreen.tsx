@@ -71,7 +71,7 @@ export function WoodLookupScreen(): ReactNode {
       <PagedList
         rows={rows}
         header={header}
-        empty={<EmptyState icon="leaf-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />}
+        empty={<EmptyState icon="leaf-outline" title={t('common.noMatches.title')} hint={t('wood.noMatch')} />}
         renderRow={(species) => (
           <ListRow
             card

@@ -13,6 +13,10 @@ test('search reads any of the names, without case or accents, best match first',
   expect(find({ search: 'quercus' }).every(({ scientificName }) => scientificName.startsWith('Quercus'))).toBe(true);
 });
 
+test.each(['Eiche', 'chene', 'roble', 'carvalho'])('%s finds the oaks', (search) => {
+  expect(find({ search }).map(({ id }) => id)).toEqual(expect.arrayContaining(['quercus-alba', 'quercus-rubra']));
+});
+
 test.each([
   ['janka', ({ janka }) => janka && Number(janka)],
   ['strengthToWeight', (species) => strengthToWeight(species)?.valueOf() ?? null],

@@ -1,4 +1,5 @@
 import { fold, searchWords } from '../text';
+import { GENUS_NAMES } from './genus-names';
 import { SPECIES, strengthToWeight, WOOD_REGIONS, type Species, type WoodRegion } from './species';
 
 export const WOOD_SORTS = ['name', 'janka', 'region', 'strengthToWeight'] as const;
@@ -19,7 +20,10 @@ export type WoodQuery = {
 const searchable = (name: string): string => ` ${fold(name).replace(/-/g, ' ')} `;
 
 const INDEX = SPECIES.map((species) => {
-  const names = [species.name, species.scientificName, ...species.otherNames, ...species.synonyms].map(searchable);
+  const abroad = GENUS_NAMES[species.scientificName.split(' ')[0]] ?? [];
+  const names = [species.name, species.scientificName, ...species.otherNames, ...species.synonyms]
+    .concat(abroad)
+    .map(searchable);
   return { species, names, allNames: names.join('') };
 }).sort((a, b) => (a.allNames < b.allNames ? -1 : 1));
 
