@@ -1,7 +1,16 @@
 import countryToCurrency from 'country-to-currency';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import type { Region } from '@/lib/domain/shop-defaults';
+
+type WeekLocale = { getWeekInfo?(): { firstDay: number } };
+
+/** Phones count from Sunday as 1, and browsers from Monday as 1. */
+const firstWeekday = (tag: string): number =>
+  Platform.OS === 'web'
+    ? ((new Intl.Locale(tag) as WeekLocale).getWeekInfo?.().firstDay ?? 0) % 7
+    : (getCalendars()[0].firstWeekday ?? 1) - 1;
 
 export function readRegion(): Region {
   const locales = getLocales();
@@ -16,6 +25,6 @@ export function readRegion(): Region {
     currency: currencyCode ?? (countryToCurrency as Record<string, string>)[regionCode ?? ''] ?? null,
     languages: locales.flatMap((locale) => locale.languageCode ?? []),
     separators: { decimal, group: /^['’\u00a0]$/.test(group) ? group : usualGroup },
-    firstWeekday: (getCalendars()[0].firstWeekday ?? 1) - 1,
+    firstWeekday: firstWeekday(locales[0].languageTag),
   };
 }
