@@ -8,7 +8,7 @@ import { useText } from '@/context/text';
 import { Tinted, useTheme } from '@/context/theme';
 
 import { FieldScope } from './fields/FieldScope';
-import { SizeKeys } from './fields/SizeKeys';
+import { Dock } from './frame/Dock';
 import { FieldScroll } from './frame/FieldScroll';
 import { frameStyles } from './frame/frame-styles';
 import { Header, type HeaderProps } from './frame/Header';
@@ -45,12 +45,13 @@ function Frame({ scroll = true, footer, children, ...header }: ScreenProps): Rea
           ) : (
             <View style={[styles.fill, frameStyles.centred]}>{children}</View>
           )}
-          <SizeKeys />
-          {footer && (
-            <View style={[styles.footer, { backgroundColor: colours.surface, borderColor: colours.border }]}>
-              <View style={[frameStyles.centred, frameStyles.footer]}>{footer}</View>
-            </View>
-          )}
+          <Dock>
+            {footer && (
+              <View style={[styles.footer, { backgroundColor: colours.surface, borderColor: colours.border }]}>
+                <View style={[frameStyles.centred, frameStyles.footer]}>{footer}</View>
+              </View>
+            )}
+          </Dock>
         </FieldScope>
       </KeyboardAvoidingView>
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 
 import { FieldScope } from './fields/FieldScope';
-import { SizeKeys } from './fields/SizeKeys';
+import { Dock } from './frame/Dock';
 import { FieldScroll } from './frame/FieldScroll';
 import { frameStyles } from './frame/frame-styles';
 import { Notices } from './frame/Notices';
@@ -27,8 +27,7 @@ export function Sheet({ title, onClose, footer, scroll = true, onSubmit, childre
     <SheetFrame title={title} onClose={onClose} tall={!scroll} overlay={<Notices />}>
       <FieldScope onSubmit={onSubmit}>
         {scroll ? <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll> : children}
-        <SizeKeys />
-        {footer && <View style={frameStyles.footer}>{footer}</View>}
+        <Dock>{footer && <View style={frameStyles.footer}>{footer}</View>}</Dock>
       </FieldScope>
     </SheetFrame>
   );

@@ -58,6 +58,8 @@ test('wood movement, finish, epoxy and the converter', async ({ page }) => {
   await checkScreen(page, 'epoxy');
 
   await open(page, '/tools/convert-units');
+  await fill(page, { Value: `2' 3"` });
+  await expect(result(page)).toContainText('685.8 mm');
   await fill(page, { Value: '3 1/2' });
   await expect(result(page)).toContainText('88.9 mm');
   await choose(page, 'Volume');

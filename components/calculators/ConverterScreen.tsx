@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import type { ReactNode } from 'react';
 
 import { useFormats, useText } from '@/context/text';
@@ -70,6 +70,7 @@ export function ConverterScreen(): ReactNode {
           label={t('calculators.convert.value')}
           suffix={symbol(from)}
           allow="negative"
+          unitLength={quantity === 'length' ? convert(new Fraction(1), from, 'mm') : undefined}
           error={tooCold ? t('calculators.convert.tooCold') : undefined}
           {...bind('amount')}
         />

@@ -88,7 +88,7 @@ export function EpoxyScreen(): ReactNode {
             <SizeField key={shape + name} label={t(`calculators.epoxy.sizes.${name}`)} units={units} {...bind(name)} />
           ))}
         </Split>
-        <WasteField {...bind('waste')} />
+        <WasteField label={t('calculators.epoxy.waste')} {...bind('waste')} />
       </Card>
       <Card title={t('calculators.epoxy.ratio')}>
         <Segmented

@@ -9,6 +9,8 @@ import { exactFrom } from '@/lib/domain/numbers/entry';
 import { Card } from '../Card';
 import { Chips, Segmented } from '../Chips';
 import { AmountField } from '../fields/AmountField';
+import { KeyBadge } from '../KeyBadge';
+import { Row } from '../Layout';
 import { ResultCard } from '../ResultCard';
 import { Text } from '../Text';
 import { ToolScreen } from '../tools/ToolScreen';
@@ -42,9 +44,16 @@ export function FinishScreen(): ReactNode {
     const steps = (['weigh', 'pour', 'dissolve', 'strain'] as const).map((step) =>
       t(`calculators.finish.shellacSteps.${step}`, values),
     );
+    const strength = {
+      label: t('calculators.finish.cut'),
+      value: `${measures.weight(shellacFlakes(cut, UNITS.volume.L))}/L`,
+    };
     return {
       figure: values.flakes,
-      amounts: [{ label: t('calculators.finish.volumes.shellac'), value: values.alcohol }],
+      amounts: [
+        { label: t('calculators.finish.volumes.shellac'), value: values.alcohol },
+        ...(units === 'metric' ? [strength] : []),
+      ],
       steps,
     };
   }
@@ -106,7 +115,10 @@ export function FinishScreen(): ReactNode {
       {recipe && (
         <Card title={t('calculators.finish.steps')}>
           {recipe.steps.map((step, index) => (
-            <Text key={index}>{`${index + 1}. ${step}`}</Text>
+            <Row key={index} gap="md" align="flex-start">
+              <KeyBadge round text={String(index + 1)} />
+              <Text grow>{step}</Text>
+            </Row>
           ))}
         </Card>
       )}

@@ -28,7 +28,8 @@ export type CutWords = {
   layoutDetail(view: LayoutView): string;
   legend(row: Omit<LegendRow, 'part'> & { part: CutPart }): string;
   leftovers(leftovers: Leftover[]): string;
-  cut(cut: Cut, view: LayoutView): { title: string; detail: string };
+  /** `brief` names parts by key alone, for a page where the legend stands beside the cuts. */
+  cut(cut: Cut, view: LayoutView, brief?: boolean): { title: string; detail: string };
   leftOut(leftOut: LeftOut, trim: StoredSize): string;
 };
 
@@ -38,7 +39,7 @@ type Style = Pick<CutWork, 'type' | 'units' | 'currency'>;
 
 export function cutWords(t: Translate, format: Formats, { type, units, currency }: Style): CutWords {
   // Sizes are never rounded to the tape's precision here: a fence is set to them.
-  const size: CutWords['size'] = (value) => format.size(value, { units, fine: true });
+  const size: CutWords['size'] = (value) => format.size(value, { units, fine: true }).replace(' mm', '\u00a0mm');
   const bare: CutWords['bare'] = (value) => format.size(value, { units, fine: true, bare: true });
   const pair = (a: StoredSize, b: StoredSize): string => `${units === 'metric' ? bare(a) : size(a)} × ${size(b)}`;
   const outline: CutWords['outline'] = ({ length, width }) =>
@@ -91,9 +92,9 @@ export function cutWords(t: Translate, format: Formats, { type, units, currency 
       const sizes = new Set(named.map((one) => counted(one, named.filter((other) => alike(one, other)).length)));
       return t('cuts.plan.offcut', { count: named.length, sizes: [...sizes].join('; ') });
     },
-    cut(cut, view) {
+    cut(cut, view, brief) {
       const freed = cut.frees.map((at) => view.parts[view.layout.placements[at].part]);
-      const parts = freed.map(({ key, label }) => `${key} ${label}`.trim()).join(', ');
+      const parts = freed.map(({ key, label }) => (brief ? key : `${key} ${label}`.trim())).join(', ');
       return {
         title: cutTitle(cut, view),
         detail: joined(t('cuts.saw.piece', { size: outline(cut.piece) }), parts && t('cuts.saw.frees', { parts })),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useFormats, useText } from '@/context/text';
 import { parseAmount } from '@/lib/domain/numbers/parse-amount';
+import { namesUnit, parseSize } from '@/lib/domain/numbers/parse-size';
 import { decimalOf } from '@/lib/domain/numbers/size';
 
 import { EntryField, type EntryFieldProps, type Verdict } from './EntryField';
@@ -13,16 +14,36 @@ type Props = EntryFieldProps & {
   /** One of the shown unit in the unit that is stored, so that the unit toggle changes only the display. */
   scale?: Fraction;
   allow?: 'positive' | 'zero' | 'negative';
+  /** For a length: the millimetres in the shown unit. A size typed with a unit of its own is then read too. */
+  unitLength?: Fraction;
 };
 
 const SHOWN_PLACES = 3;
 
 /** A volume, density or ratio, as a decimal or a fraction. Read its entry with `exactFrom`. */
-export function AmountField({ suffix, scale = new Fraction(1), allow = 'positive', ...field }: Props): ReactNode {
+export function AmountField({
+  suffix,
+  scale = new Fraction(1),
+  allow = 'positive',
+  unitLength,
+  ...field
+}: Props): ReactNode {
   const t = useText();
   const format = useFormats();
 
+  const isSize = (text: string): boolean => !!unitLength && namesUnit(text);
+  const units = format.sizeStyle.units;
+
+  function judgeSize(text: string, unit: Fraction): Verdict {
+    const size = parseSize(text, null, format.region.separators);
+    if (!size.ok)
+      return { fault: t(size.fault === 'unreadable' ? `common.sizeExamples.${units}` : `common.faults.${size.fault}`) };
+    const value = size.value.div(unit).mul(scale).toFraction();
+    return { value, readAs: `${spell(value)} ${suffix}` };
+  }
+
   function judge(text: string): Verdict {
+    if (unitLength && isSize(text)) return judgeSize(text, unitLength);
     const reading = parseAmount(text.replace(/^≈/, ''), format.region.separators);
     if (!reading.ok) return { fault: t(`common.faults.${reading.fault}`, { example: format.number('12.5') }) };
     const { value, settled } = reading;
@@ -47,8 +68,9 @@ export function AmountField({ suffix, scale = new Fraction(1), allow = 'positive
       {...pad}
       judge={judge}
       spell={spell}
-      suffixFor={() => suffix}
-      notation={scale.toFraction()}
+      suffixFor={(text) => (isSize(text) ? undefined : suffix)}
+      sizeKeys={unitLength && units}
+      notation={(unitLength ?? scale).toFraction()}
     />
   );
 }

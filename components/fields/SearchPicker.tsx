@@ -9,6 +9,7 @@ import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { FieldButton } from './FieldButton';
 import type { FieldProps } from './FieldFrame';
 import { SearchField } from './SearchField';
@@ -71,7 +72,13 @@ export function ChoiceSheet({ title, choices, value, noneLabel, create, onChoose
           />
         )}
         empty={
-          <EmptyState icon="search-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />
+          search ? (
+            <EmptyState icon="search-outline" title={t('common.noMatches.title')} hint={t('common.noMatches.hint')} />
+          ) : (
+            <Text tone="muted" align="center">
+              {t('common.noneYet')}
+            </Text>
+          )
         }
       />
     </Sheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useFormats, useText } from '@/context/text';
-import { parseSize } from '@/lib/domain/numbers/parse-size';
+import { namesUnit, parseSize } from '@/lib/domain/numbers/parse-size';
 import { BASE_UNIT, MAX_SIZE, storeSize, type UnitSystem } from '@/lib/domain/numbers/size';
 
 import { EntryField, type EntryFieldProps, type Verdict } from './EntryField';
@@ -40,10 +40,10 @@ export function SizeField({ units: chosenUnits, allowZero, ...field }: Props): R
       {...field}
       judge={judge}
       spell={(value) => format.size(value, { ...style, bare: true })}
-      suffixFor={(text) => (/[a-z'"’”′″]/i.test(text) ? undefined : BASE_UNIT[units])}
+      suffixFor={(text) => (namesUnit(text) ? undefined : BASE_UNIT[units])}
       notation={units}
       inputMode="decimal"
-      sizeKeys
+      sizeKeys={units}
     />
   );
 }

@@ -14,7 +14,8 @@ import { useFieldScope, useSizeTarget } from './FieldScope';
 
 const MARKS = ['/', "'", '"'];
 const FRACTIONS = ['1/2', '1/4', '3/4', '1/8', '3/8', '5/8', '7/8'];
-const ENDINGS = ['/16', '/32', 'mm', 'cm'];
+const ENDINGS = ['/16', '/32'];
+const METRIC_UNITS = ['mm', 'cm', 'm'];
 
 // In a browser, pressing a key must not take the caret out of the field.
 const KEEP_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
@@ -33,13 +34,15 @@ export function SizeKeys(): ReactNode {
       label={t('common.fields.typeKey', { key: label })}
       onPress={() => {
         feel('key');
-        target.type(typed);
+        target.field.type(typed);
       }}
       style={[styles.key, { backgroundColor: colours.card, borderColor: colours.outline }]}
     >
       <Text type="control">{label}</Text>
     </Touch>
   );
+
+  const metricKeys = METRIC_UNITS.map((unit) => key(unit, unit));
 
   return (
     <Row
@@ -49,17 +52,19 @@ export function SizeKeys(): ReactNode {
     >
       <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
         <Row gap="xs">
+          {target.units === 'metric' && metricKeys}
           {key(t('common.fields.space'), ' ')}
           {MARKS.map((mark) => key(mark, mark))}
           {FRACTIONS.map((fraction) => key(fraction, ` ${fraction}`))}
           {ENDINGS.map((ending) => key(ending, ending))}
+          {target.units === 'imperial' && metricKeys}
         </Row>
       </ScrollView>
       <IconButton
         look="solid"
         icon="arrow-forward"
         label={t('common.fields.next')}
-        onPress={() => scope?.advance(target)}
+        onPress={() => scope?.advance(target.field)}
       />
     </Row>
   );

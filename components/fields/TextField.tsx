@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { FONT, SPACE } from '@/constants/tokens';
 import { useText } from '@/context/text';
 import { useTheme } from '@/context/theme';
+import type { UnitSystem } from '@/lib/domain/numbers/size';
 
 import { Text } from '../Text';
 import { FieldFrame, useFieldBox, type FieldProps } from './FieldFrame';
@@ -34,7 +35,8 @@ export type TextFieldProps = FieldProps<string> &
   Passed & {
     /** A unit, shown after the text. */
     suffix?: string;
-    sizeKeys?: boolean;
+    /** Offers the keys that sizes in these units need. */
+    sizeKeys?: UnitSystem;
     onFocusChange?(focused: boolean): void;
     ref?: Ref<FieldHandle>;
   };
@@ -83,7 +85,7 @@ export function TextField({
     if (now && selectTextOnFocus && IN_BROWSER) (native.current as unknown as HTMLInputElement | null)?.select();
     setFocused(now);
     onFocusChange?.(now);
-    if (sizeKeys) scope?.offerSizeKeys(now ? handle : null);
+    if (sizeKeys) scope?.offerSizeKeys(now ? { field: handle, units: sizeKeys } : null);
   }
 
   const limit = input.multiline ? MAX_PARAGRAPHS : MAX_LINE;

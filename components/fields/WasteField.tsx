@@ -13,14 +13,14 @@ import { NumberField } from './NumberField';
 const SLIDER_END = 50;
 
 /** A percentage, by slider or typed. */
-export function WasteField(field: Omit<EntryFieldProps, 'label'>): ReactNode {
+export function WasteField({ label, ...field }: Omit<EntryFieldProps, 'label'> & { label?: string }): ReactNode {
   const t = useText();
   const { accent, colours } = useTheme();
   const position = Math.min(numberFrom(field.value)?.toNumber() ?? 0, SLIDER_END);
   return (
     <Row gap="lg" align="flex-start">
       <Column style={{ width: 112 }}>
-        <NumberField {...field} label={t('common.waste')} suffix="%" most="500" places={2} />
+        <NumberField {...field} label={label ?? t('common.waste')} suffix="%" most="500" places={2} />
       </Column>
       <Slider
         accessibilityLabel={t('common.wasteSlider')}

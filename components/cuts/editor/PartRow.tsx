@@ -11,7 +11,7 @@ import { Row } from '../../Layout';
 import { RowBody, rowStyle } from '../../ListRow';
 import { Touch } from '../../Touch';
 import { useBench } from '../bench';
-import { KeyBadge } from '../KeyBadge';
+import { KeyBadge } from '../../KeyBadge';
 import { joined } from '../words';
 
 export function PartRow({ row: { key, ...part }, onEdit }: { row: KeyedPart; onEdit(id: string): void }): ReactNode {

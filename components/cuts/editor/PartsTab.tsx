@@ -81,6 +81,7 @@ export function PartsTab(): ReactNode {
       <Button look="plain" icon="download-outline" label={t('cuts.import.open')} onPress={() => setImporting(true)} />
     </Row>
   );
+  const count = <Section title={t('cuts.parts.count', { count: countParts(parts) })} action={tools} />;
   return (
     <>
       <PagedList
@@ -93,10 +94,12 @@ export function PartsTab(): ReactNode {
           )
         }
         header={
+          // An empty list leads with Import, which a small phone would otherwise show below the fold.
           <>
+            {parts.length === 0 && count}
             <PartForm />
             <StockSummary />
-            <Section title={t('cuts.parts.count', { count: countParts(parts) })} action={tools} />
+            {parts.length > 0 && count}
           </>
         }
         empty={<NoParts />}

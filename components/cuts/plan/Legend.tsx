@@ -4,7 +4,7 @@ import { legendOf, type LayoutView } from '@/lib/domain/cut-list/layouts';
 
 import { Column, Row } from '../../Layout';
 import { Text } from '../../Text';
-import { KeyBadge } from '../KeyBadge';
+import { KeyBadge } from '../../KeyBadge';
 import type { CutWords } from '../words';
 
 /** The rest are on the sheet's own page. */

@@ -26,7 +26,10 @@ export function PlanResult({ plans }: { plans: MaterialPlan[] }): ReactNode {
   ];
   const stats = [
     { label: t('cuts.plan.yield'), value: words.yield(totals) },
-    { label: t('cuts.tabs.parts'), value: unplaced > 0 ? `${placed} / ${placed + unplaced}` : String(placed) },
+    {
+      label: t('cuts.plan.parts', { count: placed + unplaced }),
+      value: unplaced > 0 ? `${placed} / ${placed + unplaced}` : String(placed),
+    },
     ...(cost === null ? [] : [{ label: t('cuts.plan.cost'), value: words.money(cost) }]),
   ];
   return (

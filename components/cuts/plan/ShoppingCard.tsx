@@ -11,8 +11,7 @@ import type { CutMaterial, CutResult } from '@/lib/domain/records/shop';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { FormSheet } from '../../FormSheet';
-import { Row, Split } from '../../Layout';
-import { RowBody } from '../../ListRow';
+import { Column, Row, Split } from '../../Layout';
 import { Text } from '../../Text';
 import { toolOf, useBench } from '../bench';
 import { materialFrom, MaterialSizeFields, materialValues } from '../editor/MaterialFields';
@@ -79,13 +78,19 @@ export function ShoppingCard({ result, busy, onPrice }: Props): ReactNode {
   return (
     <Card title={t('cuts.buy.title')} testID="shopping" style={{ padding: SPACE.md }}>
       {rows.map((row, at) => (
-        <Row key={at}>
-          <RowBody
-            title={words.bought(row)}
-            detail={words.boughtMaterial(row)}
-            value={row.price === null ? undefined : words.money(row.price * row.qty)}
-          />
-        </Row>
+        <Column key={at} gap="none">
+          <Text type="strong">{words.bought(row)}</Text>
+          <Row align="baseline">
+            <Text type="small" tone="muted" grow>
+              {words.boughtMaterial(row)}
+            </Text>
+            {row.price !== null && (
+              <Text type="strong" tone="accent">
+                {words.money(row.price * row.qty)}
+              </Text>
+            )}
+          </Row>
+        </Column>
       ))}
       <Split least={140}>
         <Button

@@ -15,10 +15,10 @@ import { joined, type CutWords } from '../words';
 const DRAWING_WIDTH = 700;
 
 export const PLAN_STYLE = `
-  svg { display: block; width: 100%; max-height: 480pt; margin: 4pt 0 8pt; text-anchor: middle; }
+  svg { display: block; width: 100%; max-height: 340pt; margin: 4pt 0 8pt; text-anchor: middle; }
   ul, ol { margin: 0 0 6pt; padding: 0; columns: 2; column-gap: 18pt; font-size: 9pt; list-style: none; }
   li { break-inside: avoid; margin-bottom: 2pt; }
-  ol { padding-top: 5pt; border-top: 0.5pt solid #cbd5e1; }
+  ol { font-size: 8pt; padding-top: 5pt; border-top: 0.5pt solid #cbd5e1; }
   .box { display: inline-block; width: 8pt; height: 8pt; margin-right: 2pt; border: 0.8pt solid #000; }
 `;
 
@@ -51,7 +51,7 @@ function svgOf({ width, height, paths, labels }: Drawing): Html {
 function layoutSection(view: LayoutView, words: CutWords): Html {
   const { cuts, leftovers } = sawOrder(view.layout, view.job);
   const { count } = view.layout;
-  const steps = cuts.map((cut) => words.cut(cut, view));
+  const steps = cuts.map((cut) => words.cut(cut, view, true));
   return html`<section class="together">
     <h2>${joined(words.layoutTitle(view), count > 1 && words.t('cuts.plan.alike', { qty: count }))}</h2>
     <p class="muted">${joined(words.layoutDetail(view), words.leftovers(leftovers))}</p>

@@ -9,7 +9,7 @@ import { Icon } from '../../Icon';
 import { Row } from '../../Layout';
 import { RowBody, rowStyle } from '../../ListRow';
 import { Touch } from '../../Touch';
-import { KeyBadge } from '../KeyBadge';
+import { KeyBadge } from '../../KeyBadge';
 import { joined } from '../words';
 
 type Props = {

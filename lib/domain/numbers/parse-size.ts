@@ -20,6 +20,8 @@ export function unitNamed(name: string): LengthUnit | null {
   return units.find((unit) => UNIT_NAMES[unit].test(name.toLowerCase())) ?? null;
 }
 
+export const namesUnit = (text: string): boolean => /[a-z'"’”′″]/i.test(text);
+
 const isImperial = (unit: LengthUnit): boolean => unit === 'in' || unit === 'ft';
 
 function plainSpelling(text: string): string {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/context/theme';
 
-import { Text } from '../Text';
+import { Text } from './Text';
 
-/** A part's key letter, or with `round` a cut's number, as the diagram shows them. */
+/** A key letter, or with `round` the number of a step. */
 export function KeyBadge({ text, round }: { text: string; round?: boolean }): ReactNode {
   const { tint, edge } = useTheme().accent;
   return (
