@@ -40,6 +40,9 @@ export function PagedList<T extends { id: string }>({
         onEndReached={loadMore}
         initialNumToRender={8}
         windowSize={5}
+        // Rows out of sight come in small batches, and the next page only near the end, so that neither holds up a tap.
+        maxToRenderPerBatch={4}
+        onEndReachedThreshold={1}
         // Android would otherwise take the keyboard from a field in the header.
         removeClippedSubviews={false}
         ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}

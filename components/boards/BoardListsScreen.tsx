@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { useBoardLists, type BoardListSummary } from '@/context/board-lists';
 import { useStatuses, useStatusName } from '@/context/statuses';
@@ -15,7 +15,7 @@ import { PagedList } from '../PagedList';
 import { ToolScreen } from '../tools/ToolScreen';
 import { useWording } from './wording';
 
-function SavedList({ list }: { list: BoardListSummary }): ReactNode {
+const SavedList = memo(function SavedList({ list }: { list: BoardListSummary }): ReactNode {
   const words = useWording(list);
   const nameOf = useStatusName();
   const { toBuy, cost } = totalsOf(list);
@@ -32,7 +32,7 @@ function SavedList({ list }: { list: BoardListSummary }): ReactNode {
       <Badge label={nameOf(list.status)} hue={list.status.closed ? 'green' : undefined} />
     </ListRow>
   );
-}
+});
 
 export function BoardListsScreen(): ReactNode {
   const t = useText();
