@@ -39,7 +39,7 @@ export function PagedList<T extends { id: string }>({
         renderItem={({ item, index }) => renderRow(item, index)}
         onEndReached={loadMore}
         initialNumToRender={8}
-        windowSize={5}
+        windowSize={3}
         // Rows out of sight come in small batches, and the next page only near the end, so that neither holds up a tap.
         maxToRenderPerBatch={4}
         onEndReachedThreshold={1}

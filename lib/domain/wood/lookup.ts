@@ -19,13 +19,22 @@ export type WoodQuery = {
 
 const searchable = (name: string): string => ` ${fold(name).replace(/-/g, ' ')} `;
 
-const INDEX = SPECIES.map((species) => {
-  const abroad = GENUS_NAMES[species.scientificName.split(' ')[0]] ?? [];
-  const names = [species.name, species.scientificName, ...species.otherNames, ...species.synonyms]
-    .concat(abroad)
-    .map(searchable);
-  return { species, names, allNames: names.join('') };
-}).sort((a, b) => (a.allNames < b.allNames ? -1 : 1));
+const BY_NAME = SPECIES.map((species) => ({ species, name: searchable(species.name) }))
+  .sort((a, b) => (a.name < b.name ? -1 : 1))
+  .map(({ species }) => species);
+
+const searchNames = new Map<Species, string[]>();
+
+/** Folded on the first search, so that the list opens without the wait. */
+function namesOf(species: Species): string[] {
+  const known = searchNames.get(species);
+  if (known) return known;
+  const { name, scientificName, otherNames, synonyms } = species;
+  const abroad = GENUS_NAMES[scientificName.split(' ')[0]] ?? [];
+  const names = [name, scientificName, ...otherNames, ...synonyms].concat(abroad).map(searchable);
+  searchNames.set(species, names);
+  return names;
+}
 
 /** Lower is better: a whole name, then a whole word, the start of a word, anywhere; a main name before the others. */
 function rank(names: string[], phrase: string): number {
@@ -50,13 +59,13 @@ function passes({ id, region, janka }: Species, query: WoodQuery): boolean {
 
 export function lookUpWood(query: WoodQuery): Species[] {
   const words = searchWords(searchable(query.search));
-  const found = INDEX.filter(
-    ({ species, allNames }) => passes(species, query) && words.every((word) => allNames.includes(word)),
+  const found = BY_NAME.filter(
+    (species) => passes(species, query) && words.every((word) => namesOf(species).some((name) => name.includes(word))),
   );
-  const keyOf = ({ species, names }: (typeof INDEX)[number]): number =>
-    query.sort === 'name' ? words.length && rank(names, words.join(' ')) : SORT_KEYS[query.sort](species);
+  const keyOf = (species: Species): number =>
+    query.sort === 'name' ? words.length && rank(namesOf(species), words.join(' ')) : SORT_KEYS[query.sort](species);
   return found
-    .map((entry, position) => ({ species: entry.species, key: keyOf(entry), position }))
+    .map((species, position) => ({ species, key: keyOf(species), position }))
     .sort((a, b) => a.key - b.key || a.position - b.position)
     .map(({ species }) => species);
 }
