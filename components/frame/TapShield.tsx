@@ -11,6 +11,7 @@ export function TapShield(): ReactNode {
   const corner = { left: spot.x - TARGET / 2, top: spot.y - TARGET / 2 };
   return (
     <View
+      testID="tap-shield"
       collapsable={false}
       onStartShouldSetResponder={() => true}
       style={{ position: 'absolute', width: TARGET, height: TARGET, ...corner }}
